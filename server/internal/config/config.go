@@ -1,0 +1,33 @@
+// Package config reads the server's settings from the environment.
+package config
+
+import (
+	"net/netip"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+
+	"sanpoint.app/server/internal/secret"
+)
+
+// Config holds the settings that both entry points need.
+type Config struct {
+	DatabaseURL            string         `env:"DATABASE_URL,notEmpty"`
+	DatabaseMaxConnections int32          `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
+	RedisURL               string         `env:"REDIS_URL,notEmpty"`
+	ListenAddress          string         `env:"LISTEN_ADDRESS"           envDefault:":8080"`
+	PublicURL              string         `env:"PUBLIC_URL,notEmpty"`
+	TrustedProxies         []netip.Prefix `env:"TRUSTED_PROXIES"`
+	ProgramTimeZone        *time.Location `env:"PROGRAM_TIME_ZONE"        envDefault:"Asia/Tokyo"`
+
+	// In a key list, the first key signs or encrypts, and every key verifies or decrypts.
+	SessionKeys    []secret.Key `env:"SESSION_KEYS,notEmpty"`
+	EncryptionKeys []secret.Key `env:"ENCRYPTION_KEYS,notEmpty"`
+	// HashKey is permanent: the stored hashes cannot be recomputed.
+	HashKey secret.Key `env:"HASH_KEY,notEmpty"`
+}
+
+// Load reads a Config from the process environment.
+func Load() (Config, error) {
+	return env.ParseAs[Config]()
+}

@@ -1,0 +1,26 @@
+// Package jobs runs the recurring work on asynq. Every replica's scheduler
+// enqueues and a missed run is not replayed, so each job runs often, derives its
+// work from PostgreSQL, and is safe to run twice at once.
+package jobs
+
+import (
+	"context"
+
+	"sanpoint.app/server/internal/services"
+)
+
+// Job is one piece of recurring work.
+type Job struct {
+	Name string
+	// Schedule is a cron expression in the program time zone.
+	Schedule string
+	Run      func(ctx context.Context) error
+}
+
+// List returns every job.
+func List(services *services.Services) []Job {
+	return []Job{
+		{Name: "award-step-points", Schedule: "* * * * *", Run: services.Activity.AwardStepPoints},
+		{Name: "delete-expired-rate-limits", Schedule: "40 * * * *", Run: services.Limiter.DeleteExpired},
+	}
+}

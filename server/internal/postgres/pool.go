@@ -1,0 +1,58 @@
+// Package postgres opens the database, migrates it and runs transactions.
+package postgres
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"sanpoint.app/server/internal/postgres/db"
+)
+
+const defaultConnectTimeout = 5 * time.Second
+
+// Database runs the generated queries on a connection pool, each in its own transaction.
+type Database struct {
+	*db.Queries
+	Pool *pgxpool.Pool
+}
+
+// Tx runs the generated queries in one transaction.
+type Tx struct {
+	*db.Queries
+	Conn pgx.Tx
+}
+
+// Open returns a Database for databaseURL. Connections are made on demand.
+func Open(ctx context.Context, databaseURL string, maxConnections int32) (*Database, error) {
+	config, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse database URL: %w", err)
+	}
+	config.MaxConns = maxConnections
+	if config.ConnConfig.ConnectTimeout == 0 {
+		config.ConnConfig.ConnectTimeout = defaultConnectTimeout
+	}
+	pool, err := pgxpool.NewWithConfig(ctx, config)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
+	}
+	return &Database{Queries: db.New(pool), Pool: pool}, nil
+}
+
+// InTx calls run in a transaction, which commits when run returns nil. run must
+// use only tx: waiting for a second connection can exhaust the pool.
+func (d *Database) InTx(ctx context.Context, run func(tx Tx) error) error {
+	return pgx.BeginFunc(ctx, d.Pool, func(conn pgx.Tx) error {
+		return run(Tx{Queries: db.New(conn), Conn: conn})
+	})
+}
+
+// NewID returns a time-ordered UUID, which keeps inserts at the end of an index.
+func NewID() uuid.UUID {
+	return uuid.Must(uuid.NewV7())
+}

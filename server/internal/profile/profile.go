@@ -1,0 +1,51 @@
+// Package profile reads and edits a resident's profile.
+package profile
+
+import (
+	"context"
+	"fmt"
+
+	"sanpoint.app/server/internal/calendar"
+	"sanpoint.app/server/internal/postgres"
+	"sanpoint.app/server/internal/postgres/db"
+)
+
+// Service reads and edits profiles.
+type Service struct {
+	database *postgres.Database
+	clock    calendar.Clock
+}
+
+// NewService returns a Service.
+func NewService(database *postgres.Database, clock calendar.Clock) *Service {
+	return &Service{database: database, clock: clock}
+}
+
+// GetResidenceNames returns the names of the resident's municipality and district.
+func (s *Service) GetResidenceNames(ctx context.Context, resident db.Profile) (db.GetResidenceNamesRow, error) {
+	names, err := s.database.GetResidenceNames(ctx, resident.DistrictID)
+	if err != nil {
+		return names, fmt.Errorf("get names of district %s: %w", resident.DistrictID, err)
+	}
+	return names, nil
+}
+
+// Update replaces the resident's editable fields.
+func (s *Service) Update(ctx context.Context, resident db.Profile, fields Fields) (db.Profile, error) {
+	fields = fields.Normalize()
+	if err := fields.Validate(ctx, s.database.Queries, resident.Municipality, resident.DistrictID, s.clock.Now()); err != nil {
+		return db.Profile{}, err
+	}
+	updated, err := s.database.UpdateProfile(ctx, db.UpdateProfileParams{
+		ID:         resident.ID,
+		Nickname:   fields.Nickname,
+		BirthYear:  fields.BirthYear,
+		Gender:     fields.Gender,
+		DistrictID: fields.DistrictID,
+		HeightCm:   fields.HeightCm,
+	})
+	if err != nil {
+		return db.Profile{}, fmt.Errorf("update profile: %w", err)
+	}
+	return updated, nil
+}

@@ -1,0 +1,56 @@
+// Package services constructs the capability services that the API, the console and the jobs share.
+package services
+
+import (
+	"log/slog"
+
+	"sanpoint.app/server/internal/account"
+	"sanpoint.app/server/internal/activity"
+	"sanpoint.app/server/internal/calendar"
+	"sanpoint.app/server/internal/config"
+	"sanpoint.app/server/internal/filestore"
+	"sanpoint.app/server/internal/ledger"
+	"sanpoint.app/server/internal/mail"
+	"sanpoint.app/server/internal/postgres"
+	"sanpoint.app/server/internal/profile"
+	"sanpoint.app/server/internal/program"
+	"sanpoint.app/server/internal/ratelimit"
+)
+
+// Dependencies are the parts that an entry point chooses.
+type Dependencies struct {
+	Config   config.Config
+	Database *postgres.Database
+	Clock    calendar.Clock
+	Logger   *slog.Logger
+	Mail     mail.Sender
+	Files    filestore.Store
+}
+
+// Services holds one service per capability.
+type Services struct {
+	Dependencies
+
+	Account  *account.Service
+	Activity *activity.Service
+	Ledger   *ledger.Service
+	Limiter  *ratelimit.Limiter
+	Profile  *profile.Service
+	Program  *program.Service
+}
+
+// New constructs every service.
+func New(dependencies Dependencies) *Services {
+	database, clock, settings := dependencies.Database, dependencies.Clock, dependencies.Config
+	limiter := ratelimit.NewLimiter(database, clock, settings.HashKey)
+	return &Services{
+		Dependencies: dependencies,
+
+		Account:  account.NewService(database, clock, limiter, settings.SessionKeys, settings.HashKey),
+		Activity: activity.NewService(database, clock),
+		Ledger:   ledger.NewService(database, clock),
+		Limiter:  limiter,
+		Profile:  profile.NewService(database, clock),
+		Program:  program.NewService(database),
+	}
+}

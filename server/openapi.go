@@ -1,0 +1,12 @@
+// Package server embeds the API contract and holds the code generation directives.
+package server
+
+import _ "embed"
+
+//go:generate go tool -modfile=tools/generate/go.mod oapi-codegen -config oapi-codegen.yaml openapi.yaml
+//go:generate go tool -modfile=tools/generate/go.mod sqlc generate
+
+// OpenAPI is the content of openapi.yaml.
+//
+//go:embed openapi.yaml
+var OpenAPI []byte
