@@ -24,11 +24,16 @@ func serve(ctx context.Context, settings config.Config) error {
 	}
 	defer database.Pool.Close()
 
+	files, err := openFileStore()
+	if err != nil {
+		return err
+	}
 	server, err := app.New(services.Dependencies{
 		Config:   settings,
 		Database: database,
 		Clock:    calendar.NewClock(time.Now, settings.ProgramTimeZone),
 		Logger:   slog.New(slog.NewJSONHandler(os.Stdout, nil)),
+		Files:    files,
 	})
 	if err != nil {
 		return err

@@ -9,6 +9,7 @@ import (
 	"sanpoint.app/server/internal/calendar"
 	"sanpoint.app/server/internal/config"
 	"sanpoint.app/server/internal/filestore"
+	"sanpoint.app/server/internal/images"
 	"sanpoint.app/server/internal/ledger"
 	"sanpoint.app/server/internal/mail"
 	"sanpoint.app/server/internal/postgres"
@@ -33,6 +34,7 @@ type Services struct {
 
 	Account  *account.Service
 	Activity *activity.Service
+	Images   *images.Service
 	Ledger   *ledger.Service
 	Limiter  *ratelimit.Limiter
 	Profile  *profile.Service
@@ -48,6 +50,7 @@ func New(dependencies Dependencies) *Services {
 
 		Account:  account.NewService(database, clock, limiter, settings.SessionKeys, settings.HashKey),
 		Activity: activity.NewService(database, clock),
+		Images:   images.NewService(database, clock, dependencies.Files, dependencies.Logger),
 		Ledger:   ledger.NewService(database, clock),
 		Limiter:  limiter,
 		Profile:  profile.NewService(database, clock),
