@@ -4,9 +4,8 @@ import (
 	"fmt"
 	"math/rand/v2"
 	"strings"
-	"unicode"
 
-	"golang.org/x/text/width"
+	"sanpoint.app/server/internal/typedcode"
 )
 
 const participantNumberLength = 8
@@ -21,14 +20,7 @@ func NewParticipantNumber() string {
 // ParseParticipantNumber returns the digits of a typed or scanned number, and
 // whether its check digit is right. It ignores spaces, hyphens and full-width forms.
 func ParseParticipantNumber(input string) (string, bool) {
-	number := strings.Map(func(character rune) rune {
-		// A Japanese input method types the hyphen key as a prolonged sound mark or a minus sign.
-		if unicode.IsSpace(character) || unicode.Is(unicode.Dash, character) || character == 'ー' {
-			return -1
-		}
-		return character
-	}, width.Fold.String(input))
-
+	number := typedcode.Normalize(input)
 	if len(number) != participantNumberLength || strings.Trim(number, "0123456789") != "" {
 		return "", false
 	}
