@@ -172,7 +172,8 @@ paths:
       operationId: updateHealthRecord
       tags: [ health-records ]
       summary: Replace a health record
-      description: A request whose `revision` is not above the stored revision changes nothing.
+      description: A request whose `revision` is not above the stored revision, or whose record was deleted,
+        changes nothing. An ID that the resident does not have yet is created.
       parameters:
         - { $ref: '#/components/parameters/Id' }
       requestBody:
@@ -187,6 +188,7 @@ paths:
       operationId: deleteHealthRecord
       tags: [ health-records ]
       summary: Delete a health record
+      description: The ID cannot be used again, also when the resident had no record with it.
       parameters:
         - { $ref: '#/components/parameters/Id' }
       responses:
@@ -851,7 +853,7 @@ components:
         date:
           type: string
           format: date
-          description: Not after today.
+          description: From 2000-01-01 to today. A date has at most 20 records.
         weightKg:
           type: number
           format: double
@@ -875,7 +877,12 @@ components:
         - type: object
           required: [ revision ]
           properties:
-            revision: { type: integer, minimum: 2, maximum: 1000000 }
+            revision:
+              type: integer
+              format: int64
+              minimum: 2
+              maximum: 9007199254740991
+              description: Higher for each edit. The app sends the time of the edit in epoch milliseconds.
     HealthRecord:
       allOf:
         - { $ref: '#/components/schemas/HealthRecordFields' }
@@ -883,7 +890,7 @@ components:
           required: [ id, revision ]
           properties:
             id: { type: string, format: uuid }
-            revision: { type: integer }
+            revision: { type: integer, format: int64 }
             bmi: { type: number, format: double }
     HealthRecordList:
       type: object

@@ -43,6 +43,7 @@ func LoadDemo(ctx context.Context, services *services.Services, clock *standin.C
 	steps := []func(context.Context) error{
 		d.loadResidents,
 		d.loadActivity,
+		d.loadHealthRecords,
 	}
 	for _, load := range steps {
 		if err := load(ctx); err != nil {

@@ -9,6 +9,7 @@ import (
 	"sanpoint.app/server/internal/calendar"
 	"sanpoint.app/server/internal/config"
 	"sanpoint.app/server/internal/filestore"
+	"sanpoint.app/server/internal/healthrecord"
 	"sanpoint.app/server/internal/images"
 	"sanpoint.app/server/internal/ledger"
 	"sanpoint.app/server/internal/mail"
@@ -32,13 +33,14 @@ type Dependencies struct {
 type Services struct {
 	Dependencies
 
-	Account  *account.Service
-	Activity *activity.Service
-	Images   *images.Service
-	Ledger   *ledger.Service
-	Limiter  *ratelimit.Limiter
-	Profile  *profile.Service
-	Program  *program.Service
+	Account      *account.Service
+	Activity     *activity.Service
+	Images       *images.Service
+	HealthRecord *healthrecord.Service
+	Ledger       *ledger.Service
+	Limiter      *ratelimit.Limiter
+	Profile      *profile.Service
+	Program      *program.Service
 }
 
 // New constructs every service.
@@ -48,12 +50,13 @@ func New(dependencies Dependencies) *Services {
 	return &Services{
 		Dependencies: dependencies,
 
-		Account:  account.NewService(database, clock, limiter, settings.SessionKeys, settings.HashKey),
-		Activity: activity.NewService(database, clock),
-		Images:   images.NewService(database, clock, dependencies.Files, dependencies.Logger),
-		Ledger:   ledger.NewService(database, clock),
-		Limiter:  limiter,
-		Profile:  profile.NewService(database, clock),
-		Program:  program.NewService(database),
+		Account:      account.NewService(database, clock, limiter, settings.SessionKeys, settings.HashKey),
+		Activity:     activity.NewService(database, clock),
+		Images:       images.NewService(database, clock, dependencies.Files, dependencies.Logger),
+		HealthRecord: healthrecord.NewService(database, clock),
+		Ledger:       ledger.NewService(database, clock),
+		Limiter:      limiter,
+		Profile:      profile.NewService(database, clock),
+		Program:      program.NewService(database),
 	}
 }
