@@ -944,6 +944,8 @@ components:
       minItems: 2
       maxItems: 2
       description: Longitude, then latitude.
+      x-go-type: orb.Point
+      x-go-type-import: { path: github.com/paulmach/orb }
     LineString:
       type: object
       required: [ type, coordinates ]
@@ -998,15 +1000,15 @@ components:
       required: [ id, name, address, description, opensAt, closesAt, boundary, joined ]
       properties:
         id: { type: string, format: uuid }
-        name: { type: string }
-        address: { type: string }
-        description: { type: string }
+        name: { $ref: '#/components/schemas/LocalizedText' }
+        address: { $ref: '#/components/schemas/LocalizedText' }
+        description: { $ref: '#/components/schemas/LocalizedText' }
         opensAt:
           type: string
           description: '`HH:MM` in the program time zone.'
         closesAt:
           type: string
-          description: '`HH:MM` in the program time zone.'
+          description: '`HH:MM`. Earlier than `opensAt` when the mall closes after midnight, and equal when it never closes.'
         boundary:
           type: array
           items: { $ref: '#/components/schemas/Position' }
@@ -1182,6 +1184,7 @@ components:
             - exchange_changed
             - points_changed
             - events_changed
+            - malls_changed
             - profile_changed
             - program_changed
             - session_revoked

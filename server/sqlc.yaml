@@ -35,3 +35,8 @@ sql:
           - { column: terms.body, go_type: *text }
           - { column: reward_options.name, go_type: *text }
           - { column: reward_options.instructions, go_type: *text }
+          - { column: malls.name, go_type: *text }
+          - { column: malls.address, go_type: *text }
+          - { column: malls.description, go_type: *text }
+          - { column: malls.points, go_type: github.com/paulmach/orb.MultiPoint }
+          - { column: walks.path, go_type: github.com/paulmach/orb.LineString }

@@ -27,6 +27,7 @@ const (
 	ExchangeChanged   Type = "exchange_changed"
 	PointsChanged     Type = "points_changed"
 	EventsChanged     Type = "events_changed"
+	MallsChanged      Type = "malls_changed"
 	ProfileChanged    Type = "profile_changed"
 	ProgramChanged    Type = "program_changed"
 	SessionRevoked    Type = "session_revoked"

@@ -13,10 +13,12 @@ import (
 	"sanpoint.app/server/internal/images"
 	"sanpoint.app/server/internal/ledger"
 	"sanpoint.app/server/internal/mail"
+	"sanpoint.app/server/internal/mall"
 	"sanpoint.app/server/internal/postgres"
 	"sanpoint.app/server/internal/profile"
 	"sanpoint.app/server/internal/program"
 	"sanpoint.app/server/internal/ratelimit"
+	"sanpoint.app/server/internal/walk"
 )
 
 // Dependencies are the parts that an entry point chooses.
@@ -39,8 +41,10 @@ type Services struct {
 	HealthRecord *healthrecord.Service
 	Ledger       *ledger.Service
 	Limiter      *ratelimit.Limiter
+	Mall         *mall.Service
 	Profile      *profile.Service
 	Program      *program.Service
+	Walk         *walk.Service
 }
 
 // New constructs every service.
@@ -56,7 +60,9 @@ func New(dependencies Dependencies) *Services {
 		HealthRecord: healthrecord.NewService(database, clock),
 		Ledger:       ledger.NewService(database, clock),
 		Limiter:      limiter,
+		Mall:         mall.NewService(database, clock),
 		Profile:      profile.NewService(database, clock),
 		Program:      program.NewService(database),
+		Walk:         walk.NewService(database, clock, limiter),
 	}
 }

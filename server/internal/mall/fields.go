@@ -1,0 +1,67 @@
+package mall
+
+import (
+	"time"
+	"unicode/utf8"
+
+	"sanpoint.app/server/internal/localized"
+	"sanpoint.app/server/internal/postgres/db"
+	"sanpoint.app/server/internal/problem"
+)
+
+const (
+	maxNameLength        = 60
+	maxAddressLength     = 200
+	maxDescriptionLength = 1000
+)
+
+// Fields are the values that staff enter for a mall.
+type Fields struct {
+	Municipality string
+	Name         localized.Text
+	Address      localized.Text
+	Description  localized.Text
+	// OpensAt and ClosesAt are HH:MM.
+	OpensAt  string
+	ClosesAt string
+	// Points has one "latitude, longitude" per line: the center of a circle of RadiusM, or the corners in order.
+	Points  string
+	RadiusM int
+	Active  bool
+}
+
+func (f Fields) parse() (db.Mall, error) {
+	var invalid problem.FieldErrors
+	if f.Municipality != "A" && f.Municipality != "B" {
+		invalid.Add("municipality", problem.Invalid, "municipality must be A or B")
+	}
+	if f.Name.IsEmpty() {
+		invalid.Add("name", problem.Required, "name is required in at least one language")
+	}
+	validateLength(&invalid, "name", f.Name, maxNameLength)
+	validateLength(&invalid, "address", f.Address, maxAddressLength)
+	validateLength(&invalid, "description", f.Description, maxDescriptionLength)
+
+	mall := db.Mall{
+		Municipality: f.Municipality, Name: f.Name, Address: f.Address, Description: f.Description, Active: f.Active,
+		OpensAt:  parseTimeOfDay(&invalid, "opensAt", f.OpensAt),
+		ClosesAt: parseTimeOfDay(&invalid, "closesAt", f.ClosesAt),
+	}
+	mall.Points, mall.RadiusM = parseBoundary(&invalid, f.Points, f.RadiusM)
+	return mall, invalid.Err()
+}
+
+func validateLength(invalid *problem.FieldErrors, field string, text localized.Text, maxLength int) {
+	if max(utf8.RuneCountInString(text.JA), utf8.RuneCountInString(text.EN)) > maxLength {
+		invalid.Add(field, problem.TooLong, "%s must be at most %d characters", field, maxLength)
+	}
+}
+
+func parseTimeOfDay(invalid *problem.FieldErrors, field, text string) string {
+	const layout = "15:04"
+	parsed, err := time.Parse(layout, text)
+	if err != nil {
+		invalid.Add(field, problem.Invalid, "%s must have the form HH:MM", field)
+	}
+	return parsed.Format(layout)
+}

@@ -1,0 +1,74 @@
+package mall
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"sanpoint.app/server/internal/audit"
+	"sanpoint.app/server/internal/notify"
+	"sanpoint.app/server/internal/postgres"
+	"sanpoint.app/server/internal/postgres/db"
+)
+
+// UsageDays is the period of ListUsage's walk count.
+const UsageDays = 30
+
+// ListUsage returns the malls that actor manages, with member and walk counts.
+func (s *Service) ListUsage(ctx context.Context, actor audit.Actor) ([]db.ListMallUsageRow, error) {
+	malls, err := s.database.ListMallUsage(ctx, db.ListMallUsageParams{
+		Municipality: actor.Municipality, Since: s.clock.Now().AddDate(0, 0, -UsageDays),
+	})
+	if err != nil {
+		return nil, fmt.Errorf("list mall usage: %w", err)
+	}
+	return malls, nil
+}
+
+// Get returns a mall that actor manages.
+func (s *Service) Get(ctx context.Context, actor audit.Actor, mallID uuid.UUID) (db.Mall, error) {
+	mall, err := getMall(ctx, s.database.Queries, mallID)
+	if err != nil {
+		return db.Mall{}, err
+	}
+	if err := actor.Authorize(mall.Municipality); err != nil {
+		return db.Mall{}, err
+	}
+	return mall, nil
+}
+
+// Create adds a mall and returns its ID.
+func (s *Service) Create(ctx context.Context, actor audit.Actor, fields Fields) (uuid.UUID, error) {
+	mallID := postgres.NewID()
+	return mallID, s.save(ctx, actor, "mall.create", mallID, fields)
+}
+
+// Update replaces the fields of a mall.
+func (s *Service) Update(ctx context.Context, actor audit.Actor, mallID uuid.UUID, fields Fields) error {
+	if _, err := s.Get(ctx, actor, mallID); err != nil {
+		return err
+	}
+	return s.save(ctx, actor, "mall.update", mallID, fields)
+}
+
+func (s *Service) save(ctx context.Context, actor audit.Actor, action string, mallID uuid.UUID, fields Fields) error {
+	if err := actor.Authorize(fields.Municipality); err != nil {
+		return err
+	}
+	mall, err := fields.parse()
+	if err != nil {
+		return err
+	}
+	mall.ID = mallID
+	return s.database.InTx(ctx, func(tx postgres.Tx) error {
+		if err := tx.SaveMall(ctx, db.SaveMallParams(mall)); err != nil {
+			return fmt.Errorf("save mall: %w", err)
+		}
+		entry := audit.Entry{Action: action, Municipality: mall.Municipality, TargetID: mallID.String(), Detail: mall.Name.In("ja")}
+		if err := audit.Record(ctx, tx, actor, s.clock.Now(), entry); err != nil {
+			return err
+		}
+		return notify.Publish(ctx, tx, notify.Message{Type: notify.MallsChanged})
+	})
+}
