@@ -1,0 +1,62 @@
+package csvimport
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+	"time"
+	"unicode"
+
+	"golang.org/x/text/unicode/norm"
+)
+
+// convertedNumberPattern matches 1.23E+15, 1E+15 and 1234.0, but not a hexadecimal code such as 12E45.
+var convertedNumberPattern = regexp.MustCompile(`^\d+([.,]\d+[eE]\+?\d+|[eE]\+\d+|\.0+)$`)
+
+// Only year-first layouts: 01/02/2027 is ambiguous.
+var dateLayouts = []string{"2006-1-2", "2006/1/2", "2006.1.2", "2006年1月2日", "20060102"}
+
+var timeOfDayPattern = regexp.MustCompile(`[ T]\d{1,2}:\d{2}(:\d{2})?$`)
+
+// ParseDate parses a cell that holds a year-first date. It ignores a time of day after the date.
+func ParseDate(cell string) (time.Time, bool) {
+	cell = timeOfDayPattern.ReplaceAllString(cell, "")
+	for _, layout := range dateLayouts {
+		if date, err := time.Parse(layout, cell); err == nil {
+			return date, true
+		}
+	}
+	return time.Time{}, false
+}
+
+// CleanCell folds full-width forms, and removes invisible characters and surrounding spaces.
+func CleanCell(cell string) string {
+	return strings.TrimSpace(strings.Map(func(character rune) rune {
+		if unicode.Is(unicode.Cf, character) {
+			return -1
+		}
+		return character
+	}, norm.NFKC.String(cell)))
+}
+
+// cleanCells cleans each cell and drops the empty ones at the end.
+func cleanCells(record []string) []string {
+	length := 0
+	for index, cell := range record {
+		if record[index] = CleanCell(cell); record[index] != "" {
+			length = index + 1
+		}
+	}
+	return record[:length]
+}
+
+func (c Column) matches(header string) bool {
+	key := toHeaderKey(header)
+	return key == toHeaderKey(c.Name) || slices.ContainsFunc(c.Aliases, func(alias string) bool { return key == toHeaderKey(alias) })
+}
+
+var headerPunctuationReplacer = strings.NewReplacer(" ", "", "\n", "", "_", "", "-", "", ".", "", ":", "", "*", "")
+
+func toHeaderKey(header string) string {
+	return headerPunctuationReplacer.Replace(strings.ToLower(header))
+}

@@ -1,0 +1,68 @@
+-- name: ListActiveRewardOptions :many
+SELECT * FROM reward_options WHERE municipality = $1 AND active ORDER BY position, id;
+
+-- name: GetExchangeOption :one
+SELECT * FROM reward_options WHERE id = $1;
+
+-- name: CreateExchange :one
+INSERT INTO exchanges (id, profile_id, municipality, option_id, fiscal_year, units, points, status, created_at)
+VALUES (@id, @profile_id::uuid, @municipality, @option_id, @fiscal_year, @units, @points, 'requested', @now)
+RETURNING *;
+
+-- name: GetExchange :one
+SELECT sqlc.embed(exchanges), sqlc.embed(reward_options)
+FROM exchanges JOIN reward_options ON reward_options.id = exchanges.option_id
+WHERE exchanges.id = $1;
+
+-- name: ListProfileExchanges :many
+SELECT sqlc.embed(exchanges), sqlc.embed(reward_options)
+FROM exchanges JOIN reward_options ON reward_options.id = exchanges.option_id
+WHERE exchanges.profile_id = @profile_id::uuid AND (
+    sqlc.narg(before_id)::uuid IS NULL
+    OR (exchanges.created_at, exchanges.id) < (SELECT last.created_at, last.id FROM exchanges AS last WHERE last.id = sqlc.narg(before_id))
+)
+ORDER BY exchanges.created_at DESC, exchanges.id DESC
+LIMIT @row_count::integer;
+
+-- name: ResolveExchange :execrows
+UPDATE exchanges SET status = @status, rejection_reason = @rejection_reason, resolved_at = @now::timestamptz
+WHERE id = @id AND status = 'requested';
+
+-- name: CancelOpenExchanges :many
+UPDATE exchanges SET status = 'cancelled', resolved_at = @now::timestamptz
+WHERE profile_id = @profile_id::uuid AND status = 'requested'
+RETURNING *;
+
+-- name: CountWaitingExchanges :one
+SELECT count(*)::integer AS exchange_count, coalesce(min(created_at), @now)::timestamptz AS oldest_created_at
+FROM exchanges
+WHERE status = 'requested' AND @municipality::text IN ('', municipality);
+
+-- name: ListWaitingExchanges :many
+SELECT sqlc.embed(exchanges), sqlc.embed(reward_options), profiles.nickname, profiles.participant_number, profiles.suspended_at
+FROM exchanges
+JOIN reward_options ON reward_options.id = exchanges.option_id
+LEFT JOIN profiles ON profiles.id = exchanges.profile_id
+WHERE exchanges.status = 'requested' AND @municipality::text IN ('', exchanges.municipality)
+    AND @option_id::text IN ('', exchanges.option_id)
+ORDER BY exchanges.created_at, exchanges.id
+LIMIT @row_count::integer OFFSET @row_offset::integer;
+
+-- name: ListResolvedExchanges :many
+SELECT sqlc.embed(exchanges), sqlc.embed(reward_options), profiles.nickname, profiles.participant_number, profiles.suspended_at
+FROM exchanges
+JOIN reward_options ON reward_options.id = exchanges.option_id
+LEFT JOIN profiles ON profiles.id = exchanges.profile_id
+WHERE exchanges.status = @status AND @municipality::text IN ('', exchanges.municipality)
+    AND @option_id::text IN ('', exchanges.option_id)
+ORDER BY exchanges.created_at DESC, exchanges.id DESC
+LIMIT @row_count::integer OFFSET @row_offset::integer;
+
+-- name: ListExchangesByParticipantNumber :many
+SELECT sqlc.embed(exchanges), sqlc.embed(reward_options), profiles.nickname, profiles.participant_number, profiles.suspended_at
+FROM exchanges
+JOIN reward_options ON reward_options.id = exchanges.option_id
+LEFT JOIN profiles ON profiles.id = exchanges.profile_id
+WHERE profiles.participant_number = @participant_number AND @municipality::text IN ('', exchanges.municipality)
+ORDER BY exchanges.created_at DESC, exchanges.id DESC
+LIMIT @row_count::integer OFFSET @row_offset::integer;
