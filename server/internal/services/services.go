@@ -8,6 +8,7 @@ import (
 	"sanpoint.app/server/internal/activity"
 	"sanpoint.app/server/internal/calendar"
 	"sanpoint.app/server/internal/config"
+	"sanpoint.app/server/internal/exchange"
 	"sanpoint.app/server/internal/filestore"
 	"sanpoint.app/server/internal/healthrecord"
 	"sanpoint.app/server/internal/images"
@@ -39,6 +40,7 @@ type Services struct {
 	Activity     *activity.Service
 	Images       *images.Service
 	HealthRecord *healthrecord.Service
+	Exchange     *exchange.Service
 	Ledger       *ledger.Service
 	Limiter      *ratelimit.Limiter
 	Mall         *mall.Service
@@ -58,6 +60,7 @@ func New(dependencies Dependencies) *Services {
 		Activity:     activity.NewService(database, clock),
 		Images:       images.NewService(database, clock, dependencies.Files, dependencies.Logger),
 		HealthRecord: healthrecord.NewService(database, clock),
+		Exchange:     exchange.NewService(database, clock, settings.EncryptionKeys, settings.HashKey),
 		Ledger:       ledger.NewService(database, clock),
 		Limiter:      limiter,
 		Mall:         mall.NewService(database, clock),
