@@ -925,7 +925,8 @@ components:
         own: { $ref: '#/components/schemas/RankingRow' }
         unrankedReason:
           type: string
-          enum: [ no_steps, gender_unanswered, suspended ]
+          description: Present when `own` is absent. `pending` means that the next snapshot will rank the resident.
+          enum: [ no_steps, pending, gender_unanswered, suspended ]
     RankingRow:
       type: object
       required: [ rank, nickname, steps, isOwn ]

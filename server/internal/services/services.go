@@ -18,6 +18,7 @@ import (
 	"sanpoint.app/server/internal/postgres"
 	"sanpoint.app/server/internal/profile"
 	"sanpoint.app/server/internal/program"
+	"sanpoint.app/server/internal/ranking"
 	"sanpoint.app/server/internal/ratelimit"
 	"sanpoint.app/server/internal/walk"
 )
@@ -46,6 +47,7 @@ type Services struct {
 	Mall         *mall.Service
 	Profile      *profile.Service
 	Program      *program.Service
+	Ranking      *ranking.Service
 	Walk         *walk.Service
 }
 
@@ -66,6 +68,7 @@ func New(dependencies Dependencies) *Services {
 		Mall:         mall.NewService(database, clock),
 		Profile:      profile.NewService(database, clock),
 		Program:      program.NewService(database),
+		Ranking:      ranking.NewService(database, clock),
 		Walk:         walk.NewService(database, clock, limiter),
 	}
 }
