@@ -434,6 +434,7 @@ paths:
       operationId: markNoticeRead
       tags: [ notices ]
       summary: Mark a notice as read
+      description: A repeated call, or one for a notice that the resident cannot see, succeeds with no effect.
       parameters:
         - { $ref: '#/components/parameters/Id' }
       responses:
@@ -1146,8 +1147,19 @@ components:
         - type: object
           required: [ body ]
           properties:
-            body: { type: string }
+            body:
+              type: array
+              items: { $ref: '#/components/schemas/NoticeSegment' }
             imageId: { type: string, format: uuid }
+    NoticeSegment:
+      type: object
+      description: A run of a notice's body.
+      required: [ text ]
+      properties:
+        text: { type: string }
+        url:
+          type: string
+          description: The `http:`, `https:`, `mailto:` or `tel:` address, when the run is a link.
     NoticePage:
       type: object
       required: [ notices, unreadCount ]
@@ -1169,15 +1181,23 @@ components:
         platform:
           type: string
           enum: [ ios, android ]
+    LiveHello:
+      type: object
+      description: The only frame that the app sends on the `/live` WebSocket, within 10 s of connecting.
+      required: [ token ]
+      properties:
+        token: { type: string, description: The session token. }
     LiveMessage:
       type: object
-      description: A frame that the server sends on the `/live` WebSocket.
+      description: A frame that the server sends on the `/live` WebSocket. `ready` follows authentication,
+        and `heartbeat` comes every 30 s. Frames are not replayed, so the app refetches after `ready`.
       required: [ type ]
       properties:
         type:
           type: string
           enum:
             - ready
+            - heartbeat
             - notice_published
             - notices_changed
             - exchange_fulfilled
@@ -1193,6 +1213,9 @@ components:
           type: string
           format: uuid
           description: The notice or exchange that changed.
+        refetchWindowMs:
+          type: integer
+          description: Set on a broadcast. The app refetches after a random delay of at most this long.
     TransferCode:
       type: object
       required: [ code, expiresAt ]

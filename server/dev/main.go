@@ -84,6 +84,7 @@ func run(opts options) error {
 
 	fmt.Printf("API: %s\nConsole: %s/console\n", settings.PublicURL, settings.PublicURL)
 	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return server.Live.Run(ctx) })
 	group.Go(func() error {
 		return app.Serve(ctx, listener, controls{server: server, clock: clock, mail: mailLogger}.newHandler())
 	})

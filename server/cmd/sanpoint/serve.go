@@ -44,6 +44,7 @@ func serve(ctx context.Context, settings config.Config) error {
 	}
 
 	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return server.Live.Run(ctx) })
 	group.Go(func() error { return app.Serve(ctx, listener, server.Handler) })
 	group.Go(func() error { return server.RunJobs(ctx, "sanpoint") })
 	return group.Wait()

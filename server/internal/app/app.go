@@ -7,6 +7,7 @@ import (
 
 	"sanpoint.app/server/internal/api"
 	"sanpoint.app/server/internal/jobs"
+	"sanpoint.app/server/internal/live"
 	"sanpoint.app/server/internal/services"
 	"sanpoint.app/server/internal/web"
 )
@@ -15,6 +16,8 @@ import (
 type App struct {
 	Services *services.Services
 	Handler  http.Handler
+	// Live must be running for Handler to accept WebSockets.
+	Live *live.Hub
 }
 
 // New assembles the server from dependencies.
@@ -24,9 +27,11 @@ func New(dependencies services.Dependencies) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
+	hub := live.NewHub(all.Database, all.Account, all.Logger)
 	mux := http.NewServeMux()
+	mux.Handle("GET /live", hub)
 	mux.Handle("/", apiHandler)
-	return &App{Services: all, Handler: web.WithClientAddress(dependencies.Config.TrustedProxies, mux)}, nil
+	return &App{Services: all, Live: hub, Handler: web.WithClientAddress(dependencies.Config.TrustedProxies, mux)}, nil
 }
 
 // RunJobs schedules and executes the recurring jobs on queue until ctx is cancelled.

@@ -21,6 +21,7 @@ type Job struct {
 func List(services *services.Services) []Job {
 	return []Job{
 		{Name: "award-step-points", Schedule: "* * * * *", Run: services.Activity.AwardStepPoints},
+		{Name: "publish-due-notices", Schedule: "* * * * *", Run: services.Notice.PublishDue},
 		{Name: "rebuild-ranking", Schedule: "*/15 * * * *", Run: services.Ranking.Rebuild},
 		{Name: "delete-expired-rate-limits", Schedule: "40 * * * *", Run: services.Limiter.DeleteExpired},
 	}

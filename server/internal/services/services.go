@@ -15,6 +15,7 @@ import (
 	"sanpoint.app/server/internal/ledger"
 	"sanpoint.app/server/internal/mail"
 	"sanpoint.app/server/internal/mall"
+	"sanpoint.app/server/internal/notice"
 	"sanpoint.app/server/internal/postgres"
 	"sanpoint.app/server/internal/profile"
 	"sanpoint.app/server/internal/program"
@@ -45,6 +46,7 @@ type Services struct {
 	Ledger       *ledger.Service
 	Limiter      *ratelimit.Limiter
 	Mall         *mall.Service
+	Notice       *notice.Service
 	Profile      *profile.Service
 	Program      *program.Service
 	Ranking      *ranking.Service
@@ -66,6 +68,7 @@ func New(dependencies Dependencies) *Services {
 		Ledger:       ledger.NewService(database, clock),
 		Limiter:      limiter,
 		Mall:         mall.NewService(database, clock),
+		Notice:       notice.NewService(database, clock),
 		Profile:      profile.NewService(database, clock),
 		Program:      program.NewService(database),
 		Ranking:      ranking.NewService(database, clock),

@@ -1,0 +1,70 @@
+package api
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"sanpoint.app/server/internal/api/oapi"
+	"sanpoint.app/server/internal/notice"
+	"sanpoint.app/server/internal/problem"
+)
+
+func (h *handlers) ListNotices(ctx context.Context, request oapi.ListNoticesRequestObject) (oapi.ListNoticesResponseObject, error) {
+	var afterID *uuid.UUID
+	if cursor := request.Params.Cursor; cursor != nil {
+		id, err := uuid.Parse(*cursor)
+		if err != nil {
+			return nil, problem.InvalidField("cursor", problem.Invalid, "cursor must be the nextCursor of a page of notices")
+		}
+		afterID = &id
+	}
+	page, err := h.services.Notice.ListPublished(ctx, getResident(ctx), afterID)
+	if err != nil {
+		return nil, err
+	}
+	response := oapi.ListNotices200JSONResponse{Notices: mapSlice(page.Notices, toNoticeSummary), UnreadCount: page.UnreadCount}
+	if page.NextAfterID != nil {
+		response.NextCursor = new(page.NextAfterID.String())
+	}
+	return response, nil
+}
+
+func (h *handlers) GetNotice(ctx context.Context, request oapi.GetNoticeRequestObject) (oapi.GetNoticeResponseObject, error) {
+	published, err := h.services.Notice.GetPublished(ctx, getResident(ctx), request.ID)
+	if err != nil {
+		return nil, err
+	}
+	summary := toNoticeSummary(published)
+	return oapi.GetNotice200JSONResponse{
+		ID: summary.ID, Title: summary.Title, Excerpt: summary.Excerpt, PublishedAt: summary.PublishedAt, Read: summary.Read,
+		Body:    mapSlice(notice.SplitBody(published.Notice.Body), toNoticeSegment),
+		ImageID: published.Notice.ImageID,
+	}, nil
+}
+
+func (h *handlers) MarkNoticeRead(ctx context.Context, request oapi.MarkNoticeReadRequestObject) (oapi.MarkNoticeReadResponseObject, error) {
+	return oapi.MarkNoticeRead204Response{}, h.services.Notice.MarkRead(ctx, getResident(ctx).ID, request.ID)
+}
+
+func (h *handlers) UpdatePushToken(ctx context.Context, request oapi.UpdatePushTokenRequestObject) (oapi.UpdatePushTokenResponseObject, error) {
+	err := h.services.Notice.UpdatePushToken(ctx, getResident(ctx).ID, request.Body.Token, string(request.Body.Platform))
+	return oapi.UpdatePushToken204Response{}, err
+}
+
+func toNoticeSummary(published notice.Published) oapi.NoticeSummary {
+	return oapi.NoticeSummary{
+		ID:          published.Notice.ID,
+		Title:       published.Notice.Title,
+		Excerpt:     notice.FormatExcerpt(published.Notice.Body),
+		PublishedAt: *published.Notice.PublishedAt,
+		Read:        published.IsRead,
+	}
+}
+
+func toNoticeSegment(segment notice.Segment) oapi.NoticeSegment {
+	if segment.URL == "" {
+		return oapi.NoticeSegment{Text: segment.Text}
+	}
+	return oapi.NoticeSegment{Text: segment.Text, URL: &segment.URL}
+}
