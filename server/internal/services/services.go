@@ -7,7 +7,9 @@ import (
 	"sanpoint.app/server/internal/account"
 	"sanpoint.app/server/internal/activity"
 	"sanpoint.app/server/internal/calendar"
+	"sanpoint.app/server/internal/checkup"
 	"sanpoint.app/server/internal/config"
+	"sanpoint.app/server/internal/event"
 	"sanpoint.app/server/internal/exchange"
 	"sanpoint.app/server/internal/filestore"
 	"sanpoint.app/server/internal/healthrecord"
@@ -40,6 +42,8 @@ type Services struct {
 
 	Account      *account.Service
 	Activity     *activity.Service
+	Checkup      *checkup.Service
+	Event        *event.Service
 	Images       *images.Service
 	HealthRecord *healthrecord.Service
 	Exchange     *exchange.Service
@@ -62,6 +66,8 @@ func New(dependencies Dependencies) *Services {
 
 		Account:      account.NewService(database, clock, limiter, settings.SessionKeys, settings.HashKey),
 		Activity:     activity.NewService(database, clock),
+		Checkup:      checkup.NewService(database, clock),
+		Event:        event.NewService(database, clock, limiter, settings.HashKey),
 		Images:       images.NewService(database, clock, dependencies.Files, dependencies.Logger),
 		HealthRecord: healthrecord.NewService(database, clock),
 		Exchange:     exchange.NewService(database, clock, settings.EncryptionKeys, settings.HashKey),
