@@ -1,14 +1,13 @@
 package main
 
 import (
-	"github.com/caarlos0/env/v11"
-
+	"sanpoint.app/server/internal/config"
 	"sanpoint.app/server/internal/filestore"
 )
 
 // openFileStore returns the store that the S3_ settings locate.
 func openFileStore() (*filestore.S3Store, error) {
-	settings, err := env.ParseAs[filestore.S3Config]()
+	settings, err := config.Parse[filestore.S3Config]()
 	if err != nil {
 		return nil, err
 	}

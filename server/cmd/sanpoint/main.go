@@ -32,16 +32,24 @@ func run(arguments []string) error {
 	}
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
-	settings, err := config.Load()
-	if err != nil {
-		return err
-	}
 	switch arguments[0] {
 	case "serve":
-		return serve(ctx, settings)
+		return serve(ctx)
 	case "migrate":
-		return postgres.Migrate(settings.DatabaseURL)
+		return migrate()
 	default:
 		return errors.New(usage)
 	}
+}
+
+func migrate() error {
+	databaseURL, err := config.LoadDatabaseURL()
+	if err != nil {
+		return err
+	}
+	if err := postgres.Migrate(databaseURL); err != nil {
+		return fmt.Errorf("migrate the database of DATABASE_URL: %w", err)
+	}
+	fmt.Println("The database schema is up to date.")
+	return nil
 }

@@ -8,6 +8,7 @@ import (
 	"sanpoint.app/server/internal/api"
 	"sanpoint.app/server/internal/jobs"
 	"sanpoint.app/server/internal/live"
+	"sanpoint.app/server/internal/metrics"
 	"sanpoint.app/server/internal/services"
 	"sanpoint.app/server/internal/web"
 )
@@ -16,6 +17,7 @@ import (
 type App struct {
 	Services *services.Services
 	Handler  http.Handler
+	Metrics  *metrics.Metrics
 	// Live must be running for Handler to accept WebSockets.
 	Live *live.Hub
 }
@@ -31,13 +33,21 @@ func New(dependencies services.Dependencies) (*App, error) {
 	mux := http.NewServeMux()
 	mux.Handle("GET /live", hub)
 	mux.Handle("/", apiHandler)
-	return &App{Services: all, Live: hub, Handler: web.WithClientAddress(dependencies.Config.TrustedProxies, mux)}, nil
+
+	statistics := metrics.New(all.Database.Pool)
+	handler := web.WithObservation(all.Logger, statistics.ObserveRequest, mux)
+	handler = web.WithClientAddress(all.Config.TrustedProxies, handler)
+	return &App{Services: all, Live: hub, Metrics: statistics, Handler: withProbes(dependencies, handler)}, nil
 }
 
 // RunJobs schedules and executes the recurring jobs on queue until ctx is cancelled.
 func (a *App) RunJobs(ctx context.Context, queue string) error {
+	list := jobs.List(a.Services)
+	for index, job := range list {
+		list[index].Run = a.Metrics.InstrumentJob(job.Name, job.Run)
+	}
 	return jobs.Runner{
-		Jobs:     jobs.List(a.Services),
+		Jobs:     list,
 		RedisURL: a.Services.Config.RedisURL,
 		Queue:    queue,
 		Location: a.Services.Clock.Location(),

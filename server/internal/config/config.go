@@ -2,10 +2,9 @@
 package config
 
 import (
-	"net/netip"
+	"log/slog"
+	"strings"
 	"time"
-
-	"github.com/caarlos0/env/v11"
 
 	"sanpoint.app/server/internal/secret"
 )
@@ -16,8 +15,10 @@ type Config struct {
 	DatabaseMaxConnections int32          `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
 	RedisURL               string         `env:"REDIS_URL,notEmpty"`
 	ListenAddress          string         `env:"LISTEN_ADDRESS"           envDefault:":8080"`
+	MetricsAddress         string         `env:"METRICS_ADDRESS"`
+	LogLevel               slog.Level     `env:"LOG_LEVEL"                envDefault:"info"`
 	PublicURL              string         `env:"PUBLIC_URL,notEmpty"`
-	TrustedProxies         []netip.Prefix `env:"TRUSTED_PROXIES"`
+	TrustedProxies         AddressRanges  `env:"TRUSTED_PROXIES"`
 	ProgramTimeZone        *time.Location `env:"PROGRAM_TIME_ZONE"        envDefault:"Asia/Tokyo"`
 
 	// In a key list, the first key signs or encrypts, and every key verifies or decrypts.
@@ -27,7 +28,23 @@ type Config struct {
 	HashKey secret.Key `env:"HASH_KEY,notEmpty"`
 }
 
-// Load reads a Config from the process environment.
+// Load reads and validates a Config from the process environment.
 func Load() (Config, error) {
-	return env.ParseAs[Config]()
+	settings, err := Parse[Config]()
+	if err != nil {
+		return Config{}, err
+	}
+	settings.PublicURL = strings.TrimSuffix(settings.PublicURL, "/")
+	return settings, settings.validate()
+}
+
+// LoadDatabaseURL reads DATABASE_URL alone, for a command that needs no key.
+func LoadDatabaseURL() (string, error) {
+	settings, err := Parse[struct {
+		DatabaseURL string `env:"DATABASE_URL,notEmpty"`
+	}]()
+	if err != nil {
+		return "", err
+	}
+	return settings.DatabaseURL, validateDatabaseURL(settings.DatabaseURL)
 }

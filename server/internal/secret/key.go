@@ -6,6 +6,7 @@ import (
 	"crypto/sha256"
 	"encoding/base64"
 	"errors"
+	"strings"
 )
 
 // Key is a 256-bit key. Its text form is standard base64.
@@ -13,7 +14,7 @@ type Key [32]byte
 
 // UnmarshalText implements encoding.TextUnmarshaler.
 func (k *Key) UnmarshalText(text []byte) error {
-	decoded, err := base64.StdEncoding.DecodeString(string(text))
+	decoded, err := base64.StdEncoding.DecodeString(strings.TrimSpace(string(text)))
 	if err != nil || len(decoded) != len(k) {
 		return errors.New("key must be 32 bytes in base64, as printed by `openssl rand -base64 32`")
 	}

@@ -38,11 +38,19 @@ func resolveClientAddress(r *http.Request, trustedProxies []netip.Prefix) netip.
 	hops := strings.Split(strings.Join(r.Header.Values("X-Forwarded-For"), ","), ",")
 	for _, hop := range slices.Backward(hops) {
 		isTrusted := slices.ContainsFunc(trustedProxies, func(proxy netip.Prefix) bool { return proxy.Contains(address) })
-		previous, err := netip.ParseAddr(strings.TrimSpace(hop))
+		previous, err := parseHop(strings.TrimSpace(hop))
 		if !isTrusted || err != nil {
 			break
 		}
 		address = previous.Unmap()
 	}
 	return address
+}
+
+// parseHop accepts an address with or without a port, since some load balancers append one.
+func parseHop(hop string) (netip.Addr, error) {
+	if withPort, err := netip.ParseAddrPort(hop); err == nil {
+		return withPort.Addr(), nil
+	}
+	return netip.ParseAddr(hop)
 }
