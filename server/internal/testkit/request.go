@@ -26,6 +26,8 @@ type Request struct {
 	Body any
 	// IdempotencyKey defaults to a new key.
 	IdempotencyKey uuid.UUID
+	// Header replaces the headers that Send sets.
+	Header map[string]string
 }
 
 // Response is a response that matches openapi.yaml.
@@ -58,6 +60,9 @@ func (f *Fixture) Send(request Request) Response {
 	httpRequest.Header.Set("Content-Type", "application/json")
 	httpRequest.Header.Set("Authorization", "Bearer "+request.Token)
 	httpRequest.Header.Set("Idempotency-Key", request.IdempotencyKey.String())
+	for name, value := range request.Header {
+		httpRequest.Header.Set(name, value)
+	}
 	response := Response{ResponseRecorder: httptest.NewRecorder(), t: f.t}
 	f.Handler.ServeHTTP(response.ResponseRecorder, httpRequest)
 
