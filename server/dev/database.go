@@ -47,6 +47,9 @@ func loadData(ctx context.Context, services *services.Services, clock *standin.C
 	if err := seed.LoadProgram(ctx, services.Database); err != nil {
 		return err
 	}
+	if err := seed.LoadStaff(ctx, services); err != nil {
+		return err
+	}
 	if data != "demo" {
 		return nil
 	}

@@ -6,6 +6,7 @@ import (
 	"net/http"
 
 	"sanpoint.app/server/internal/api"
+	"sanpoint.app/server/internal/console"
 	"sanpoint.app/server/internal/jobs"
 	"sanpoint.app/server/internal/live"
 	"sanpoint.app/server/internal/metrics"
@@ -29,9 +30,15 @@ func New(dependencies services.Dependencies) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
+	consoleHandler, err := console.NewHandler(all)
+	if err != nil {
+		return nil, err
+	}
 	hub := live.NewHub(all.Database, all.Account, all.Logger)
 	mux := http.NewServeMux()
 	mux.Handle("GET /live", hub)
+	mux.Handle("/console", consoleHandler)
+	mux.Handle("/console/", consoleHandler)
 	mux.Handle("/", apiHandler)
 
 	statistics := metrics.New(all.Database.Pool)

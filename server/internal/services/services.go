@@ -23,6 +23,7 @@ import (
 	"sanpoint.app/server/internal/program"
 	"sanpoint.app/server/internal/ranking"
 	"sanpoint.app/server/internal/ratelimit"
+	"sanpoint.app/server/internal/staff"
 	"sanpoint.app/server/internal/walk"
 )
 
@@ -54,6 +55,7 @@ type Services struct {
 	Profile      *profile.Service
 	Program      *program.Service
 	Ranking      *ranking.Service
+	Staff        *staff.Service
 	Walk         *walk.Service
 }
 
@@ -78,6 +80,7 @@ func New(dependencies Dependencies) *Services {
 		Profile:      profile.NewService(database, clock),
 		Program:      program.NewService(database),
 		Ranking:      ranking.NewService(database, clock),
+		Staff:        staff.NewService(database, clock, limiter, dependencies.Mail, settings.HashKey, settings.PublicURL),
 		Walk:         walk.NewService(database, clock, limiter),
 	}
 }

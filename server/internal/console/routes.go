@@ -1,0 +1,9 @@
+package console
+
+import "slices"
+
+func (c *console) listRoutes() []route {
+	return slices.Concat(
+		c.listSessionRoutes(),
+	)
+}
