@@ -4,10 +4,9 @@ SELECT * FROM reward_options WHERE municipality = $1 AND active ORDER BY positio
 -- name: GetExchangeOption :one
 SELECT * FROM reward_options WHERE id = $1;
 
--- name: CreateExchange :one
+-- name: CreateExchange :exec
 INSERT INTO exchanges (id, profile_id, municipality, option_id, fiscal_year, units, points, status, created_at)
-VALUES (@id, @profile_id::uuid, @municipality, @option_id, @fiscal_year, @units, @points, 'requested', @now)
-RETURNING *;
+VALUES (@id, @profile_id::uuid, @municipality, @option_id, @fiscal_year, @units, @points, 'requested', @now);
 
 -- name: GetExchange :one
 SELECT sqlc.embed(exchanges), sqlc.embed(reward_options)
@@ -66,3 +65,26 @@ LEFT JOIN profiles ON profiles.id = exchanges.profile_id
 WHERE profiles.participant_number = @participant_number AND @municipality::text IN ('', exchanges.municipality)
 ORDER BY exchanges.created_at DESC, exchanges.id DESC
 LIMIT @row_count::integer OFFSET @row_offset::integer;
+
+-- name: SumPointsByKind :many
+SELECT kind, sum(amount)::integer AS points FROM point_entries
+WHERE profile_id = @profile_id::uuid AND fiscal_year = @fiscal_year AND status = 'confirmed'
+GROUP BY kind
+ORDER BY points DESC, kind;
+
+-- name: SummarizeUploads :one
+WITH days AS (
+    SELECT steps, awarded_points,
+        date(timezone('UTC', updated_at) + make_interval(secs => sqlc.arg(utc_offset_seconds)::integer)) - date > sqlc.arg(late_upload_days)::integer AS is_late
+    FROM daily_activity
+    WHERE profile_id = @profile_id AND date > @after_date AND date <= @to_date
+)
+SELECT count(*)::integer AS day_count,
+    coalesce(avg(steps), 0)::integer AS average_steps,
+    count(*) FILTER (WHERE steps >= @high_step_count::integer)::integer AS high_day_count,
+    count(*) FILTER (WHERE is_late)::integer AS late_day_count,
+    coalesce(sum(awarded_points) FILTER (WHERE is_late), 0)::integer AS late_points
+FROM days;
+
+-- name: ListRecentTransfers :many
+SELECT kind, created_at FROM account_transfers WHERE profile_id = $1 ORDER BY created_at DESC LIMIT 10;

@@ -37,8 +37,11 @@ SELECT * FROM gift_codes WHERE exchange_id = @exchange_id::uuid AND withdrawn_at
 UPDATE gift_codes SET withdrawn_at = @now::timestamptz
 WHERE id = @id AND exchange_id = @exchange_id::uuid AND withdrawn_at IS NULL;
 
--- name: ListKnownCodeHashes :many
-SELECT code_hash FROM gift_codes WHERE code_hash = ANY(@code_hashes::bytea[]);
+-- name: ListKnownCodeIndexes :many
+SELECT (array_index - 1)::integer
+FROM unnest(@code_hashes::bytea[]) WITH ORDINALITY AS candidate (hash, array_index)
+WHERE EXISTS (SELECT FROM gift_codes WHERE gift_codes.code_hash = candidate.hash)
+ORDER BY 1;
 
 -- name: CreateGiftCodeBatch :exec
 INSERT INTO gift_code_batches (id, option_id, name, code_count, created_at)
@@ -47,8 +50,8 @@ VALUES (@id, @option_id, @name, @code_count, @now);
 -- name: CreateStockCodes :copyfrom
 INSERT INTO gift_codes (id, option_id, batch_id, ciphertext, code_hash, expires_on) VALUES ($1, $2, $3, $4, $5, $6);
 
--- name: GetGiftCodeBatchMunicipality :one
-SELECT reward_options.municipality
+-- name: GetGiftCodeBatch :one
+SELECT gift_code_batches.name, reward_options.municipality
 FROM gift_code_batches JOIN reward_options ON reward_options.id = gift_code_batches.option_id
 WHERE gift_code_batches.id = $1;
 

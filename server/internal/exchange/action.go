@@ -1,0 +1,80 @@
+package exchange
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"sanpoint.app/server/internal/audit"
+	"sanpoint.app/server/internal/ledger"
+	"sanpoint.app/server/internal/notify"
+	"sanpoint.app/server/internal/postgres"
+	"sanpoint.app/server/internal/postgres/db"
+)
+
+// staffAction is one authorized change to an exchange, under its resident's row lock.
+type staffAction struct {
+	tx       postgres.Tx
+	actor    audit.Actor
+	now      time.Time
+	exchange db.Exchange
+	account  ledger.Account
+}
+
+func (s *Service) runStaffAction(ctx context.Context, actor audit.Actor, exchangeID uuid.UUID, run func(staffAction) error) error {
+	now := s.clock.Now()
+	return s.database.InTx(ctx, func(tx postgres.Tx) error {
+		found, err := getAuthorized(ctx, tx.Queries, actor, exchangeID)
+		if err != nil {
+			return err
+		}
+		if found.Exchange.ProfileID == nil {
+			return ErrAlreadyResolved
+		}
+		account, err := ledger.Lock(ctx, tx, *found.Exchange.ProfileID, now)
+		if err != nil {
+			return err
+		}
+		return run(staffAction{tx: tx, actor: actor, now: now, exchange: found.Exchange, account: account})
+	})
+}
+
+func getAuthorized(ctx context.Context, queries *db.Queries, actor audit.Actor, exchangeID uuid.UUID) (Exchange, error) {
+	found, err := getExchange(ctx, queries, exchangeID)
+	if err != nil {
+		return Exchange{}, err
+	}
+	return found, actor.Authorize(found.Exchange.Municipality)
+}
+
+// resolve is the only change of status by staff. Its condition is evaluated
+// after the lock, so of two concurrent actions exactly one passes.
+func (a staffAction) resolve(ctx context.Context, status string, rejectionReason *string) error {
+	rowCount, err := a.tx.ResolveExchange(ctx, db.ResolveExchangeParams{
+		ID: a.exchange.ID, Status: status, RejectionReason: rejectionReason, Now: a.now,
+	})
+	if err != nil {
+		return fmt.Errorf("set status of exchange %s to %s: %w", a.exchange.ID, status, err)
+	}
+	if rowCount == 0 {
+		return ErrAlreadyResolved
+	}
+	return nil
+}
+
+// publish writes the audit entry and tells the resident's phone.
+func (a staffAction) publish(ctx context.Context, auditAction string, messageType notify.Type) error {
+	if err := recordAudit(ctx, a.tx, a.actor, a.now, auditAction, a.exchange); err != nil {
+		return err
+	}
+	return notify.Publish(ctx, a.tx, notify.Message{Type: messageType, ProfileID: a.account.Profile.ID, ID: a.exchange.ID})
+}
+
+func recordAudit(ctx context.Context, tx postgres.Tx, actor audit.Actor, now time.Time, action string, exchange db.Exchange) error {
+	return audit.Record(ctx, tx, actor, now, audit.Entry{
+		Action: action, Municipality: exchange.Municipality, TargetID: exchange.ID.String(), ProfileID: exchange.ProfileID,
+		Detail: fmt.Sprintf("%s × %d", exchange.OptionID, exchange.Units),
+	})
+}
