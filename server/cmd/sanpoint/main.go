@@ -16,8 +16,9 @@ import (
 const usage = `usage: sanpoint COMMAND
 
 Commands:
-  serve    serve the API and the console, and run the jobs
-  migrate  bring the database schema up to date`
+  serve      serve the API and the console, and run the jobs
+  migrate    bring the database schema up to date
+  reencrypt  move every gift code to the first key of ENCRYPTION_KEYS`
 
 func main() {
 	if err := run(os.Args[1:]); err != nil {
@@ -37,6 +38,8 @@ func run(arguments []string) error {
 		return serve(ctx)
 	case "migrate":
 		return migrate()
+	case "reencrypt":
+		return reencrypt(ctx)
 	default:
 		return errors.New(usage)
 	}

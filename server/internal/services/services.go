@@ -18,6 +18,7 @@ import (
 	"sanpoint.app/server/internal/mail"
 	"sanpoint.app/server/internal/mall"
 	"sanpoint.app/server/internal/notice"
+	"sanpoint.app/server/internal/participant"
 	"sanpoint.app/server/internal/postgres"
 	"sanpoint.app/server/internal/profile"
 	"sanpoint.app/server/internal/program"
@@ -52,6 +53,7 @@ type Services struct {
 	Limiter      *ratelimit.Limiter
 	Mall         *mall.Service
 	Notice       *notice.Service
+	Participant  *participant.Service
 	Profile      *profile.Service
 	Program      *program.Service
 	Ranking      *ranking.Service
@@ -77,6 +79,7 @@ func New(dependencies Dependencies) *Services {
 		Limiter:      limiter,
 		Mall:         mall.NewService(database, clock),
 		Notice:       notice.NewService(database, clock),
+		Participant:  participant.NewService(database, clock),
 		Profile:      profile.NewService(database, clock),
 		Program:      program.NewService(database),
 		Ranking:      ranking.NewService(database, clock),
