@@ -16,7 +16,7 @@ type Segment struct {
 var linkPattern = regexp.MustCompile(
 	`(?P<web>https?://(?:[\w\-.~:/?#@!$&'*+,;=%]|\([\w\-.%]*\))*(?:[\w\-~/#=%]|\([\w\-.%]*\)))` +
 		`|(?P<email>[\w.+\-]+@[\w\-]+(?:\.[\w\-]+)*\.[A-Za-z]{2,})` +
-		`|(?P<phone>\b0\d{1,4}-\d{1,4}-\d{3,4}\b)`)
+		`|(?P<phone>\b0(?:\d{1,2}-\d{3,4}-\d{4}|\d{3,4}-\d{1,3}-\d{3,4})\b)`)
 
 // linkSchemes is indexed by the group numbers of linkPattern.
 var linkSchemes = map[int]string{1: "", 2: "mailto:", 3: "tel:"}
@@ -48,14 +48,9 @@ const excerptLength = 100
 
 // FormatExcerpt returns the start of body on one line, for a list row or a notification.
 func FormatExcerpt(body string) string {
-	var excerpt []rune
-	for word := range strings.FieldsSeq(body) {
-		if len(excerpt) > 0 {
-			excerpt = append(excerpt, ' ')
-		}
-		if excerpt = append(excerpt, []rune(word)...); len(excerpt) > excerptLength {
-			return string(excerpt[:excerptLength]) + "…"
-		}
+	line := []rune(strings.Join(strings.Fields(body), " "))
+	if len(line) <= excerptLength {
+		return string(line)
 	}
-	return string(excerpt)
+	return string(line[:excerptLength]) + "…"
 }
