@@ -14,12 +14,12 @@ type smallBufferHijacker struct {
 	http.ResponseWriter
 }
 
-// Hijack implements http.Hijacker. The dropped read buffer is empty, because a
-// WebSocket client sends nothing until it has the handshake response.
+// Hijack implements http.Hijacker.
 func (w smallBufferHijacker) Hijack() (net.Conn, *bufio.ReadWriter, error) {
-	connection, _, err := http.NewResponseController(w.ResponseWriter).Hijack()
-	if err != nil {
-		return nil, nil, err
+	connection, buffers, err := http.NewResponseController(w.ResponseWriter).Hijack()
+	// A fast client's first bytes may already be in net/http's read buffer, which must then stay.
+	if err != nil || buffers.Reader.Buffered() > 0 {
+		return connection, buffers, err
 	}
 	reader, writer := bufio.NewReaderSize(connection, socketBufferBytes), bufio.NewWriterSize(connection, socketBufferBytes)
 	return connection, bufio.NewReadWriter(reader, writer), nil
