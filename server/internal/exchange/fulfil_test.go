@@ -1,7 +1,6 @@
 package exchange_test
 
 import (
-	"errors"
 	"testing"
 
 	"github.com/google/uuid"
@@ -10,12 +9,11 @@ import (
 
 	"sanpoint.app/server/internal/exchange"
 	"sanpoint.app/server/internal/problem"
+	"sanpoint.app/server/internal/testkit"
 )
 
 func requireFieldCode(t *testing.T, err error) problem.FieldCode {
-	failure, ok := errors.AsType[*problem.Error](err)
-	require.True(t, ok, "expected a field error, got %v", err)
-	return failure.Fields[0].Code
+	return testkit.RequireFieldError(t, err).Code
 }
 
 func TestStockIsIssuedSoonestExpiryFirst(t *testing.T) {
