@@ -44,6 +44,7 @@ func LoadDemo(ctx context.Context, services *services.Services, clock *standin.C
 		d.loadResidents,
 		d.loadActivity,
 		d.loadHealthRecords,
+		d.loadWalks,
 	}
 	for _, load := range steps {
 		if err := load(ctx); err != nil {

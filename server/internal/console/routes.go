@@ -5,5 +5,6 @@ import "slices"
 func (c *console) listRoutes() []route {
 	return slices.Concat(
 		c.listSessionRoutes(),
+		c.listMallRoutes(),
 	)
 }

@@ -17,10 +17,9 @@ const (
 
 // Fields are the values that staff enter for a mall.
 type Fields struct {
-	Municipality string
-	Name         localized.Text
-	Address      localized.Text
-	Description  localized.Text
+	Name        localized.Text
+	Address     localized.Text
+	Description localized.Text
 	// OpensAt and ClosesAt are HH:MM.
 	OpensAt  string
 	ClosesAt string
@@ -30,11 +29,8 @@ type Fields struct {
 	Active  bool
 }
 
-func (f Fields) parse() (db.Mall, error) {
+func (f Fields) applyTo(mall *db.Mall) error {
 	var invalid problem.FieldErrors
-	if f.Municipality != "A" && f.Municipality != "B" {
-		invalid.Add("municipality", problem.Invalid, "municipality must be A or B")
-	}
 	if f.Name.IsEmpty() {
 		invalid.Add("name", problem.Required, "name is required in at least one language")
 	}
@@ -42,13 +38,11 @@ func (f Fields) parse() (db.Mall, error) {
 	validateLength(&invalid, "address", f.Address, maxAddressLength)
 	validateLength(&invalid, "description", f.Description, maxDescriptionLength)
 
-	mall := db.Mall{
-		Municipality: f.Municipality, Name: f.Name, Address: f.Address, Description: f.Description, Active: f.Active,
-		OpensAt:  parseTimeOfDay(&invalid, "opensAt", f.OpensAt),
-		ClosesAt: parseTimeOfDay(&invalid, "closesAt", f.ClosesAt),
-	}
+	mall.Name, mall.Address, mall.Description, mall.Active = f.Name, f.Address, f.Description, f.Active
+	mall.OpensAt = parseTimeOfDay(&invalid, "opensAt", f.OpensAt)
+	mall.ClosesAt = parseTimeOfDay(&invalid, "closesAt", f.ClosesAt)
 	mall.Points, mall.RadiusM = parseBoundary(&invalid, f.Points, f.RadiusM)
-	return mall, invalid.Err()
+	return invalid.Err()
 }
 
 func validateLength(invalid *problem.FieldErrors, field string, text localized.Text, maxLength int) {

@@ -16,24 +16,24 @@ import (
 )
 
 var validFields = mall.Fields{
-	Municipality: "A", Name: localized.Text{EN: "Central Mall"}, OpensAt: "10:00", ClosesAt: "21:00",
+	Name: localized.Text{EN: "Central Mall"}, OpensAt: "10:00", ClosesAt: "21:00",
 	Points: "35.7, 139.48", RadiusM: 100, Active: true,
 }
 
 type mallFixture struct {
 	*testkit.Fixture
-	operator audit.Actor
-	mallID   uuid.UUID
+	manager audit.Actor
+	mallID  uuid.UUID
 	// token belongs to a resident of the other municipality.
 	token string
 }
 
 func newMallFixture(t *testing.T) mallFixture {
 	fixture := testkit.New(t)
-	operator := fixture.CreateActor(audit.Operator, "A")
-	mallID, err := fixture.Mall.Create(t.Context(), operator, validFields)
+	manager := fixture.CreateActor(audit.Manager, "A")
+	mallID, err := fixture.Mall.Create(t.Context(), manager, "A", validFields)
 	require.NoError(t, err)
-	return mallFixture{fixture, operator, mallID, fixture.RegisterResident("B").Token}
+	return mallFixture{fixture, manager, mallID, fixture.RegisterResident("B").Token}
 }
 
 func (f mallFixture) sendMembership(method string) int {
@@ -50,7 +50,7 @@ func TestJoiningTwiceCountsOneMember(t *testing.T) {
 	fixture.sendMembership("PUT")
 	require.Equal(t, 204, fixture.sendMembership("PUT"))
 
-	usage, err := fixture.Mall.ListUsage(t.Context(), fixture.operator)
+	usage, err := fixture.Mall.ListUsage(t.Context(), fixture.manager, "A")
 	require.NoError(t, err)
 	assert.Equal(t, 1, usage[0].MemberCount)
 }
@@ -69,18 +69,16 @@ func TestInactiveMallIsUnavailableToResidents(t *testing.T) {
 	fixture := newMallFixture(t)
 	fields := validFields
 	fields.Active = false
-	require.NoError(t, fixture.Mall.Update(t.Context(), fixture.operator, fixture.mallID, fields))
+	require.NoError(t, fixture.Mall.Update(t.Context(), fixture.manager, fixture.mallID, fields))
 
 	assert.Empty(t, fixture.listMalls())
 	assert.Equal(t, 404, fixture.sendMembership("PUT"))
 }
 
-func TestStaffCannotTakeOverAnotherMunicipalitysMall(t *testing.T) {
+func TestStaffCannotEditAnotherMunicipalitysMall(t *testing.T) {
 	t.Parallel()
 	fixture := newMallFixture(t)
-	fields := validFields
-	fields.Municipality = "B"
-	err := fixture.Mall.Update(t.Context(), fixture.CreateActor(audit.Manager, "B"), fixture.mallID, fields)
+	err := fixture.Mall.Update(t.Context(), fixture.CreateActor(audit.Manager, "B"), fixture.mallID, validFields)
 	assert.Equal(t, problem.Forbidden, problem.CodeOf(err))
 }
 

@@ -12,13 +12,16 @@ import (
 	"sanpoint.app/server/internal/postgres/db"
 )
 
-// UsageDays is the period of ListUsage's walk count.
-const UsageDays = 30
+// usageDays is the period of ListUsage's walk count.
+const usageDays = 30
 
-// ListUsage returns the malls that actor manages, with member and walk counts.
-func (s *Service) ListUsage(ctx context.Context, actor audit.Actor) ([]db.ListMallUsageRow, error) {
+// ListUsage returns the malls of municipality, with member and walk counts.
+func (s *Service) ListUsage(ctx context.Context, actor audit.Actor, municipality string) ([]db.ListMallUsageRow, error) {
+	if err := actor.Authorize(municipality); err != nil {
+		return nil, err
+	}
 	malls, err := s.database.ListMallUsage(ctx, db.ListMallUsageParams{
-		Municipality: actor.Municipality, Since: s.clock.Now().AddDate(0, 0, -UsageDays),
+		Municipality: municipality, Since: s.clock.Now().AddDate(0, 0, -usageDays),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list mall usage: %w", err)
@@ -38,34 +41,33 @@ func (s *Service) Get(ctx context.Context, actor audit.Actor, mallID uuid.UUID) 
 	return mall, nil
 }
 
-// Create adds a mall and returns its ID.
-func (s *Service) Create(ctx context.Context, actor audit.Actor, fields Fields) (uuid.UUID, error) {
-	mallID := postgres.NewID()
-	return mallID, s.save(ctx, actor, "mall.create", mallID, fields)
+// Create adds a mall to municipality and returns its ID.
+func (s *Service) Create(ctx context.Context, actor audit.Actor, municipality string, fields Fields) (uuid.UUID, error) {
+	if err := actor.Authorize(municipality); err != nil {
+		return uuid.Nil, err
+	}
+	mall := db.Mall{ID: postgres.NewID(), Municipality: municipality}
+	return mall.ID, s.save(ctx, actor, "mall.create", mall, fields)
 }
 
 // Update replaces the fields of a mall.
 func (s *Service) Update(ctx context.Context, actor audit.Actor, mallID uuid.UUID, fields Fields) error {
-	if _, err := s.Get(ctx, actor, mallID); err != nil {
-		return err
-	}
-	return s.save(ctx, actor, "mall.update", mallID, fields)
-}
-
-func (s *Service) save(ctx context.Context, actor audit.Actor, action string, mallID uuid.UUID, fields Fields) error {
-	if err := actor.Authorize(fields.Municipality); err != nil {
-		return err
-	}
-	mall, err := fields.parse()
+	mall, err := s.Get(ctx, actor, mallID)
 	if err != nil {
 		return err
 	}
-	mall.ID = mallID
+	return s.save(ctx, actor, "mall.update", mall, fields)
+}
+
+func (s *Service) save(ctx context.Context, actor audit.Actor, action string, mall db.Mall, fields Fields) error {
+	if err := fields.applyTo(&mall); err != nil {
+		return err
+	}
 	return s.database.InTx(ctx, func(tx postgres.Tx) error {
 		if err := tx.SaveMall(ctx, db.SaveMallParams(mall)); err != nil {
 			return fmt.Errorf("save mall: %w", err)
 		}
-		entry := audit.Entry{Action: action, Municipality: mall.Municipality, TargetID: mallID.String(), Detail: mall.Name.In("ja")}
+		entry := audit.Entry{Action: action, Municipality: mall.Municipality, TargetID: mall.ID.String(), Detail: mall.Name.In("ja")}
 		if err := audit.Record(ctx, tx, actor, s.clock.Now(), entry); err != nil {
 			return err
 		}

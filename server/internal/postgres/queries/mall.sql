@@ -4,7 +4,7 @@ SELECT * FROM malls WHERE id = $1;
 -- name: SaveMall :exec
 INSERT INTO malls (id, municipality, name, address, description, opens_at, closes_at, points, radius_m, active)
 VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
-ON CONFLICT (id) DO UPDATE SET municipality = $2, name = $3, address = $4, description = $5,
+ON CONFLICT (id) DO UPDATE SET name = $3, address = $4, description = $5,
     opens_at = $6, closes_at = $7, points = $8, radius_m = $9, active = $10;
 
 -- name: ListActiveMalls :many
@@ -17,7 +17,7 @@ ORDER BY joined DESC, municipality = @municipality DESC, id;
 SELECT sqlc.embed(malls),
     (SELECT count(*) FROM mall_members WHERE mall_id = malls.id)::int AS member_count,
     (SELECT count(*) FROM walks WHERE mall_id = malls.id AND started_at >= @since)::int AS recent_walk_count
-FROM malls WHERE @municipality::text IN ('', municipality)
+FROM malls WHERE municipality = @municipality
 ORDER BY active DESC, id;
 
 -- name: JoinMall :exec
