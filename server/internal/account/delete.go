@@ -45,6 +45,10 @@ func (s *Service) Delete(ctx context.Context, resident db.Profile) error {
 		if err := tx.DeleteProfile(ctx, resident.ID); err != nil {
 			return fmt.Errorf("delete profile: %w", err)
 		}
+		// A ranking rebuild locks ranking_totals and then ranking_groups, so this comes last.
+		if err := tx.ClearRankingLeader(ctx, resident.ID); err != nil {
+			return fmt.Errorf("clear ranking leader: %w", err)
+		}
 		return nil
 	})
 }

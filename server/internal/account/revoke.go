@@ -28,10 +28,13 @@ func (s *Service) inSessionTx(ctx context.Context, resident db.Profile, run func
 	})
 }
 
-// revokeSession lists the profile's session as revoked and closes its sockets.
+// revokeSession lists the profile's session as revoked and stops the pushes to its phone.
 func revokeSession(ctx context.Context, tx postgres.Tx, profile db.Profile, now time.Time) error {
 	if err := tx.CreateRevokedSession(ctx, db.CreateRevokedSessionParams{ID: profile.AuthUid, RevokedAt: now}); err != nil {
 		return fmt.Errorf("revoke session: %w", err)
+	}
+	if err := tx.DeletePushToken(ctx, profile.ID); err != nil {
+		return fmt.Errorf("delete push token: %w", err)
 	}
 	return notify.Publish(ctx, tx, notify.Message{Type: notify.SessionRevoked, ProfileID: profile.ID, ID: profile.AuthUid})
 }

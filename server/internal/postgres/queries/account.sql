@@ -28,3 +28,6 @@ RETURNING *;
 
 -- name: DeleteProfile :exec
 DELETE FROM profiles WHERE id = $1;
+
+-- name: DeletePushToken :exec
+DELETE FROM push_tokens WHERE profile_id = $1;
