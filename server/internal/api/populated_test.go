@@ -50,8 +50,8 @@ func setUpPopulatedFixture(t *testing.T, balance int) *populatedFixture {
 func (f *populatedFixture) createMall() {
 	var err error
 	name := localized.Text{JA: "モール", EN: "Mall"}
-	f.mallID, err = f.Mall.Create(f.t.Context(), f.manager, mall.Fields{
-		Municipality: "A", Name: name, Address: name, OpensAt: "09:00", ClosesAt: "21:00", Points: "35.68, 139.76", RadiusM: 100, Active: true,
+	f.mallID, err = f.Mall.Create(f.t.Context(), f.manager, "A", mall.Fields{
+		Name: name, Address: name, OpensAt: "09:00", ClosesAt: "21:00", Points: "35.68, 139.76", RadiusM: 100, Active: true,
 	})
 	require.NoError(f.t, err)
 }
