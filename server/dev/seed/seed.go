@@ -45,6 +45,7 @@ func LoadDemo(ctx context.Context, services *services.Services, clock *standin.C
 		d.loadActivity,
 		d.loadHealthRecords,
 		d.loadWalks,
+		d.loadNotices,
 	}
 	for _, load := range steps {
 		if err := load(ctx); err != nil {

@@ -6,5 +6,6 @@ func (c *console) listRoutes() []route {
 	return slices.Concat(
 		c.listSessionRoutes(),
 		c.listMallRoutes(),
+		c.listNoticeRoutes(),
 	)
 }

@@ -41,13 +41,9 @@ type File struct {
 // Save checks upload, stores a copy sized for phones and returns its ID. It
 // returns ErrTooLarge, ErrUnsupportedType or ErrTooManyPixels for a refused file.
 // Call it outside a transaction.
-func (s *Service) Save(ctx context.Context, upload io.Reader) (uuid.UUID, error) {
-	original, err := io.ReadAll(io.LimitReader(upload, MaxBytes+1))
-	if err != nil {
-		return uuid.Nil, fmt.Errorf("read upload: %w", err)
-	}
+func (s *Service) Save(ctx context.Context, upload []byte) (uuid.UUID, error) {
 	s.decodeMutex.Lock()
-	content, err := normalize(original)
+	content, err := normalize(upload)
 	s.decodeMutex.Unlock()
 	if err != nil {
 		return uuid.Nil, err
@@ -65,14 +61,23 @@ func (s *Service) Save(ctx context.Context, upload io.Reader) (uuid.UUID, error)
 	return id, nil
 }
 
-// Open returns the image with id.
-func (s *Service) Open(ctx context.Context, id uuid.UUID) (File, error) {
+// Get returns the record of the image with id.
+func (s *Service) Get(ctx context.Context, id uuid.UUID) (db.Image, error) {
 	image, err := s.database.GetImage(ctx, id)
 	if postgres.IsNoRows(err) {
-		return File{}, problem.New(problem.NotFound, "no image has this id")
+		return db.Image{}, problem.New(problem.NotFound, "no image has this id")
 	}
 	if err != nil {
-		return File{}, fmt.Errorf("get image: %w", err)
+		return db.Image{}, fmt.Errorf("get image: %w", err)
+	}
+	return image, nil
+}
+
+// Open returns the image with id and its content.
+func (s *Service) Open(ctx context.Context, id uuid.UUID) (File, error) {
+	image, err := s.Get(ctx, id)
+	if err != nil {
+		return File{}, err
 	}
 	content, err := s.files.Open(ctx, formatKey(id))
 	if err != nil {

@@ -44,7 +44,7 @@ func encodeSidewaysPhoto(t *testing.T) []byte {
 func saveAndDownload(t *testing.T, upload []byte) testkit.Response {
 	t.Parallel()
 	fixture := testkit.New(t)
-	id, err := fixture.Images.Save(t.Context(), bytes.NewReader(upload))
+	id, err := fixture.Images.Save(t.Context(), upload)
 	require.NoError(t, err)
 	return fixture.Send(testkit.Request{Method: "GET", Path: "/images/" + id.String()})
 }
@@ -99,7 +99,7 @@ func TestRefusedUploadNamesItsCause(t *testing.T) {
 		"too many bytes":  {make([]byte, images.MaxBytes+1), images.ErrTooLarge},
 		"too many pixels": {encodePNG(t, newCanvas(5001, 5000)), images.ErrTooManyPixels},
 	} {
-		_, err := fixture.Images.Save(t.Context(), bytes.NewReader(test.upload))
+		_, err := fixture.Images.Save(t.Context(), test.upload)
 		assert.ErrorIs(t, err, test.expected, name)
 	}
 }
@@ -116,7 +116,7 @@ func TestStoreFaultIsUnavailable(t *testing.T) {
 	require.NoError(t, os.WriteFile(regularFile, nil, 0o600))
 	service := images.NewService(fixture.Database, fixture.Clock, standin.DirectoryStore{Directory: regularFile}, fixture.Logger)
 
-	_, err := service.Save(t.Context(), bytes.NewReader(encodePNG(t, newCanvas(8, 8))))
+	_, err := service.Save(t.Context(), encodePNG(t, newCanvas(8, 8)))
 
 	assert.Equal(t, problem.Unavailable, problem.CodeOf(err))
 }

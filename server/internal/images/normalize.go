@@ -30,9 +30,9 @@ const (
 
 // The refusals of an upload.
 var (
-	ErrTooLarge        = problem.InvalidField(FieldName, problem.TooLong, "image must be at most %d bytes", MaxBytes)
-	ErrUnsupportedType = problem.InvalidField(FieldName, problem.Invalid, "image must be an undamaged JPEG, PNG or WebP file")
-	ErrTooManyPixels   = problem.InvalidField(FieldName, problem.OutOfRange, "image must have at most %d pixels", MaxPixels)
+	ErrTooLarge        = problem.InvalidField(FieldName, "image_too_large", "image must be at most %d bytes", MaxBytes)
+	ErrUnsupportedType = problem.InvalidField(FieldName, "image_unsupported", "image must be an undamaged JPEG, PNG or WebP file")
+	ErrTooManyPixels   = problem.InvalidField(FieldName, "image_too_many_pixels", "image must have at most %d pixels", MaxPixels)
 )
 
 // normalize re-encodes original as an upright JPEG of at most maxStoredSide
