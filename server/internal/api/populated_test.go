@@ -60,7 +60,7 @@ func (f *populatedFixture) publishNotice() {
 	var file bytes.Buffer
 	err := png.Encode(&file, image.NewGray(image.Rect(0, 0, 8, 8)))
 	require.NoError(f.t, err)
-	f.imageID, err = f.Images.Save(f.t.Context(), &file)
+	f.imageID, err = f.Images.Save(f.t.Context(), file.Bytes())
 	require.NoError(f.t, err)
 	f.noticeID, err = f.Notice.CreateDraft(f.t.Context(), f.manager, notice.Content{Municipality: "A", Title: "Title", Body: "Body", ImageID: &f.imageID})
 	require.NoError(f.t, err)

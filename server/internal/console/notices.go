@@ -15,7 +15,6 @@ const noticesPath = "/console/notices"
 var noticeStatuses = []string{notice.StatusDraft, notice.StatusScheduled, notice.StatusPublished, notice.StatusWithdrawn}
 
 func (c *console) listNoticeRoutes() []route {
-	service := c.services.Notice
 	return []route{
 		{pattern: "GET /console/notices", role: audit.Operator, handle: c.listNotices},
 		{pattern: "GET /console/notices/new", role: audit.Operator, handle: c.showNewNoticeForm},
@@ -24,9 +23,9 @@ func (c *console) listNoticeRoutes() []route {
 		{pattern: "GET /console/notices/{id}/edit", role: audit.Operator, handle: c.showNoticeForm},
 		{pattern: "POST /console/notices/{id}/edit", role: audit.Operator, handle: c.editNotice, formPage: c.showNoticeForm, maxBodyBytes: maxImageFormBytes},
 		{pattern: "POST /console/notices/{id}/schedule", role: audit.Operator, handle: c.scheduleNotice, formPage: c.showNotice},
-		{pattern: "POST /console/notices/{id}/unschedule", role: audit.Operator, handle: newNoticeAction(service.Unschedule, "notices.unscheduled"), formPage: c.showNotice},
-		{pattern: "POST /console/notices/{id}/publish", role: audit.Operator, handle: newNoticeAction(service.Publish, "notices.published"), formPage: c.showNotice},
-		{pattern: "POST /console/notices/{id}/withdraw", role: audit.Operator, handle: newNoticeAction(service.Withdraw, "notices.withdrawn"), formPage: c.showNotice},
+		{pattern: "POST /console/notices/{id}/unschedule", role: audit.Operator, handle: c.newNoticeAction((*notice.Service).Unschedule, "notices.unscheduled"), formPage: c.showNotice},
+		{pattern: "POST /console/notices/{id}/publish", role: audit.Operator, handle: c.newNoticeAction((*notice.Service).Publish, "notices.published"), formPage: c.showNotice},
+		{pattern: "POST /console/notices/{id}/withdraw", role: audit.Operator, handle: c.newNoticeAction((*notice.Service).Withdraw, "notices.withdrawn"), formPage: c.showNotice},
 		{pattern: "POST /console/notices/{id}/delete", role: audit.Operator, handle: c.deleteNotice, formPage: c.showNotice},
 	}
 }
@@ -94,13 +93,13 @@ func (c *console) showNotice(r *request) error {
 }
 
 // newNoticeAction returns a handler that applies act to the notice in the path and shows it again.
-func newNoticeAction(act func(context.Context, audit.Actor, uuid.UUID) error, flashID string) func(*request) error {
+func (c *console) newNoticeAction(act func(*notice.Service, context.Context, audit.Actor, uuid.UUID) error, flashID string) func(*request) error {
 	return func(r *request) error {
 		id, err := r.getPathID("id")
 		if err != nil {
 			return err
 		}
-		if err := act(r.ctx, r.actor, id); err != nil {
+		if err := act(c.services.Notice, r.ctx, r.actor, id); err != nil {
 			return err
 		}
 		return r.redirect(formatNoticePath(id), flashID)
@@ -108,13 +107,18 @@ func newNoticeAction(act func(context.Context, audit.Actor, uuid.UUID) error, fl
 }
 
 func (c *console) scheduleNotice(r *request) error {
+	id, err := r.getPathID("id")
+	if err != nil {
+		return err
+	}
 	publishAt := r.form.getDateTime("publishAt")
 	if err := r.form.getError(); err != nil {
 		return err
 	}
-	return newNoticeAction(func(ctx context.Context, actor audit.Actor, id uuid.UUID) error {
-		return c.services.Notice.Schedule(ctx, actor, id, publishAt)
-	}, "notices.scheduled")(r)
+	if err := c.services.Notice.Schedule(r.ctx, r.actor, id, publishAt); err != nil {
+		return err
+	}
+	return r.redirect(formatNoticePath(id), "notices.scheduled")
 }
 
 func (c *console) deleteNotice(r *request) error {
