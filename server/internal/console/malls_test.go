@@ -25,7 +25,7 @@ func arrangeMall(t *testing.T, fixture *testkit.Fixture) accessRequest {
 		Name: localized.Text{EN: "Private Mall"}, OpensAt: "10:00", ClosesAt: "21:00", Points: "35.7, 139.48", RadiusM: 100,
 	})
 	require.NoError(t, err)
-	return accessRequest{path: "/console/malls/" + mallID.String(), form: newMallForm("35.7, 139.48"), privateText: "Private Mall"}
+	return accessRequest{path: "/console/malls/" + mallID.String(), privateText: "Private Mall"}
 }
 
 func init() {
@@ -38,7 +38,9 @@ func init() {
 			return accessRequest{form: newMallForm("35.7, 139.48")}
 		}},
 		accessCase{pattern: "GET /console/malls/{id}", role: audit.Manager, arrange: arrangeMall},
-		accessCase{pattern: "POST /console/malls/{id}", role: audit.Manager, arrange: arrangeMall},
+		accessCase{pattern: "POST /console/malls/{id}", role: audit.Manager, arrange: func(t *testing.T, fixture *testkit.Fixture) accessRequest {
+			return accessRequest{path: arrangeMall(t, fixture).path, form: newMallForm("35.7, 139.48")}
+		}},
 	)
 }
 
