@@ -67,7 +67,10 @@ export function generateTrack({
   }));
 }
 
-function sampleWaypoints(waypoints: TrackOptions['waypoints'], speedMps: number) {
+function sampleWaypoints(
+  waypoints: TrackOptions['waypoints'],
+  speedMps: number,
+) {
   return waypoints.flatMap((to, index) => {
     const from = waypoints[Math.max(index - 1, 0)];
     const lengthM = Math.hypot(to.x - from.x, to.y - from.y);

@@ -77,7 +77,11 @@ export function addFix(walk: ActiveWalk, fix: Fix, nowMs: number): WalkUpdate {
   };
 }
 
-export function addSteps(walk: ActiveWalk, stepCount: number, nowMs: number): ActiveWalk {
+export function addSteps(
+  walk: ActiveWalk,
+  stepCount: number,
+  nowMs: number,
+): ActiveWalk {
   return {
     ...advanceClock(walk, nowMs),
     movedAtMs: nowMs,
@@ -86,14 +90,26 @@ export function addSteps(walk: ActiveWalk, stepCount: number, nowMs: number): Ac
   };
 }
 
-export function pauseWalk(walk: ActiveWalk, pauseReason: PauseReason, nowMs: number): WalkUpdate {
+export function pauseWalk(
+  walk: ActiveWalk,
+  pauseReason: PauseReason,
+  nowMs: number,
+): WalkUpdate {
   if (walk.pauseReason) {
     return { walk, points: [] };
   }
-  const { tracker, points } = closeTracker(walk.tracker, nowMs + walk.fixClockOffsetMs);
+  const { tracker, points } = closeTracker(
+    walk.tracker,
+    nowMs + walk.fixClockOffsetMs,
+  );
   return {
     points,
-    walk: { ...advanceClock(walk, nowMs), tracker, pauseReason, outsideMallSinceMs: null },
+    walk: {
+      ...advanceClock(walk, nowMs),
+      tracker,
+      pauseReason,
+      outsideMallSinceMs: null,
+    },
   };
 }
 
@@ -118,5 +134,9 @@ export function getDistanceM(walk: ActiveWalk, nowMs: number): number {
 }
 
 function advanceClock(walk: ActiveWalk, nowMs: number): ActiveWalk {
-  return { ...walk, durationMs: getDurationMs(walk, nowMs), updatedAtMs: nowMs };
+  return {
+    ...walk,
+    durationMs: getDurationMs(walk, nowMs),
+    updatedAtMs: nowMs,
+  };
 }

@@ -1,15 +1,31 @@
 import type { Fix } from './fix';
 import { toPosition, type Position } from './geometry';
-import { getMallPresence, hasLeftMall, isMallOpen, trackMallExit } from './mall';
+import {
+  getMallPresence,
+  hasLeftMall,
+  isMallOpen,
+  trackMallExit,
+} from './mall';
 
 const origin: Position = [139.49, 35.7];
 /** An L: a 200 m square without its north-west quarter. */
-const boundary = [[0, 0], [200, 0], [200, 200], [100, 200], [100, 100], [0, 100]].map(([x, y]) =>
-  toPosition(origin, { x, y }),
-);
+const boundary = [
+  [0, 0],
+  [200, 0],
+  [200, 200],
+  [100, 200],
+  [100, 100],
+  [0, 100],
+].map(([x, y]) => toPosition(origin, { x, y }));
 
 function createFix(x: number, y: number, accuracyM: number, timeS = 0): Fix {
-  return { timeMs: timeS * 1000, position: toPosition(origin, { x, y }), accuracyM, speedMps: null, isMocked: false };
+  return {
+    timeMs: timeS * 1000,
+    position: toPosition(origin, { x, y }),
+    accuracyM,
+    speedMps: null,
+    isMocked: false,
+  };
 }
 
 function detectExit(fixes: Fix[]): boolean {
@@ -23,8 +39,16 @@ function detectExit(fixes: Fix[]): boolean {
 describe('getMallPresence', () => {
   it.each([
     ['within the boundary', createFix(50, 50, 5), 'inside'],
-    ['outside, with an accuracy circle that reaches it', createFix(-40, 50, 41), 'inside'],
-    ['outside, with an accuracy circle that falls short', createFix(-40, 50, 39), 'outside'],
+    [
+      'outside, with an accuracy circle that reaches it',
+      createFix(-40, 50, 41),
+      'inside',
+    ],
+    [
+      'outside, with an accuracy circle that falls short',
+      createFix(-40, 50, 39),
+      'outside',
+    ],
     ['in the concave corner', createFix(50, 150, 5), 'outside'],
     ['from a cell tower', createFix(-1500, 0, 2000), 'unknown'],
     ['that is mocked', { ...createFix(50, 50, 5), isMocked: true }, 'unknown'],
@@ -35,15 +59,25 @@ describe('getMallPresence', () => {
 
 describe('mall exit', () => {
   it('is detected after a minute well outside', () => {
-    expect(detectExit([createFix(-60, 50, 10, 0), createFix(-130, 50, 10, 60)])).toBe(true);
+    expect(
+      detectExit([createFix(-60, 50, 10, 0), createFix(-130, 50, 10, 60)]),
+    ).toBe(true);
   });
 
   it('is not detected from a stray fix', () => {
-    expect(detectExit([createFix(-300, 50, 10, 0), createFix(50, 50, 30, 30), createFix(-300, 50, 10, 70)])).toBe(false);
+    expect(
+      detectExit([
+        createFix(-300, 50, 10, 0),
+        createFix(50, 50, 30, 30),
+        createFix(-300, 50, 10, 70),
+      ]),
+    ).toBe(false);
   });
 
   it('is not detected at the entrance', () => {
-    expect(detectExit([createFix(-25, 50, 5, 0), createFix(-25, 50, 5, 600)])).toBe(false);
+    expect(
+      detectExit([createFix(-25, 50, 5, 0), createFix(-25, 50, 5, 600)]),
+    ).toBe(false);
   });
 });
 

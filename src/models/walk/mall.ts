@@ -36,7 +36,7 @@ export function trackMallExit(
     return outsideSinceMs;
   }
   return measureClearanceM(fix, boundary) > EXIT_MARGIN_M
-    ? outsideSinceMs ?? fix.timeMs
+    ? (outsideSinceMs ?? fix.timeMs)
     : null;
 }
 

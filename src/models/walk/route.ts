@@ -27,7 +27,9 @@ export function thinRoute(route: RoutePoint[], maxCount: number): RoutePoint[] {
   route.forEach(({ position, startsSegment }, index) => {
     hasPassedGap ||= startsSegment === true;
     if (index % interval === 0 || index === route.length - 1) {
-      kept.push(hasPassedGap ? { position, startsSegment: true } : { position });
+      kept.push(
+        hasPassedGap ? { position, startsSegment: true } : { position },
+      );
       hasPassedGap = false;
     }
   });

@@ -18,12 +18,22 @@ function measureFixes(fixes: Fix[], getStepCount?: (index: number) => number) {
 }
 
 function generateLine(lengthM: number, speedMps = 1.25): Fix[] {
-  const waypoints = [{ x: 0, y: 0 }, { x: lengthM, y: 0 }];
+  const waypoints = [
+    { x: 0, y: 0 },
+    { x: lengthM, y: 0 },
+  ];
   return generateTrack({ waypoints, speedMps });
 }
 
-function changeFixes(fixes: Fix[], from: number, to: number, change: Partial<Fix>): Fix[] {
-  return fixes.map((fix, index) => (index >= from && index < to ? { ...fix, ...change } : fix));
+function changeFixes(
+  fixes: Fix[],
+  from: number,
+  to: number,
+  change: Partial<Fix>,
+): Fix[] {
+  return fixes.map((fix, index) =>
+    index >= from && index < to ? { ...fix, ...change } : fix,
+  );
 }
 
 const countStrides = (index: number) => (index === 0 ? 0 : 1.25 / STRIDE_M);
@@ -33,7 +43,9 @@ describe('fix filter', () => {
   const line = generateLine(100);
 
   it('keeps fixes with an accuracy of exactly 10 m', () => {
-    expect(measureFixes(changeFixes(line, 0, Infinity, { accuracyM: 10 }))).toBeCloseTo(100, 0);
+    expect(
+      measureFixes(changeFixes(line, 0, Infinity, { accuracyM: 10 })),
+    ).toBeCloseTo(100, 0);
   });
 
   it.each<[string, Partial<Fix>]>([
@@ -47,26 +59,40 @@ describe('fix filter', () => {
 
   it.each([0, 40])('ignores a fix at (0, 0) at index %d', index => {
     const fixes = [...line];
-    fixes.splice(index, 0, { ...line[index], timeMs: line[index].timeMs - 500, position: [0, 0] });
+    fixes.splice(index, 0, {
+      ...line[index],
+      timeMs: line[index].timeMs - 500,
+      position: [0, 0],
+    });
     expect(measureFixes(fixes)).toBeCloseTo(100, 0);
   });
 
   it('drops a jump of more than 50 m/s', () => {
     const position = toPosition(line[40].position, { x: 0, y: 51 });
-    expect(measureFixes(changeFixes(line, 40, 41, { position }))).toBeCloseTo(100, 0);
+    expect(measureFixes(changeFixes(line, 40, 41, { position }))).toBeCloseTo(
+      100,
+      0,
+    );
   });
 
   it('recovers from a distant first fix', () => {
     const position = toPosition(line[0].position, { x: 0, y: 5000 });
-    expect(measureFixes(changeFixes(line, 0, 1, { position }), countStrides)).toBeCloseTo(100, 0);
+    expect(
+      measureFixes(changeFixes(line, 0, 1, { position }), countStrides),
+    ).toBeCloseTo(100, 0);
   });
 
   it('ignores the second of two fixes with one timestamp', () => {
-    expect(measureFixes(changeFixes(line, 41, 42, { timeMs: line[40].timeMs }))).toBeCloseTo(100, 0);
+    expect(
+      measureFixes(changeFixes(line, 41, 42, { timeMs: line[40].timeMs })),
+    ).toBeCloseTo(100, 0);
   });
 
   it('keeps counting after the receiver clock is set back', () => {
-    const fixes = line.map((fix, index) => ({ ...fix, timeMs: fix.timeMs - (index > 40 ? 3_600_000 : 0) }));
+    const fixes = line.map((fix, index) => ({
+      ...fix,
+      timeMs: fix.timeMs - (index > 40 ? 3_600_000 : 0),
+    }));
     expect(Math.abs(measureFixes(fixes, countStrides) - 100)).toBeLessThan(5);
   });
 });
@@ -75,8 +101,11 @@ describe('signal gap', () => {
   const tunnel = changeFixes(generateLine(500), 100, 300, { accuracyM: 40 });
 
   it('counts steps × stride', () => {
-    const countExtraStepsInGap = (index: number) => countStrides(index) + (index === 200 ? 100 : 0);
-    expect(Math.abs(measureFixes(tunnel, countExtraStepsInGap) - 575)).toBeLessThan(5);
+    const countExtraStepsInGap = (index: number) =>
+      countStrides(index) + (index === 200 ? 100 : 0);
+    expect(
+      Math.abs(measureFixes(tunnel, countExtraStepsInGap) - 575),
+    ).toBeLessThan(5);
   });
 
   it('counts a straight line without a pedometer', () => {
@@ -91,11 +120,14 @@ describe('signal gap', () => {
 
 describe('step confirmation', () => {
   it('uses the GPS length when the stride estimate is 25% too long', () => {
-    expect(measureFixes(generateLine(1000), index => countStrides(index) * 1.25)).toBeCloseTo(1000, 0);
+    expect(
+      measureFixes(generateLine(1000), index => countStrides(index) * 1.25),
+    ).toBeCloseTo(1000, 0);
   });
 
   it('loses no distance when steps arrive once a minute', () => {
-    const countBatch = (index: number) => (index > 0 && index % 60 === 0 ? 100 : 0);
+    const countBatch = (index: number) =>
+      index > 0 && index % 60 === 0 ? 100 : 0;
     expect(measureFixes(generateLine(750), countBatch)).toBeCloseTo(750, 0);
   });
 
@@ -113,7 +145,9 @@ describe.each(Object.entries(receptions))('%s reception', (_, reception) => {
 
   it('adds under 30 m in ten minutes of standing without steps', () => {
     const waypoints = [{ x: 0, y: 0, waitS: 600 }];
-    const distancesM = seeds.map(seed => measureFixes(generateTrack({ waypoints, reception, seed }), countNoSteps));
+    const distancesM = seeds.map(seed =>
+      measureFixes(generateTrack({ waypoints, reception, seed }), countNoSteps),
+    );
     expect(Math.max(...distancesM)).toBeLessThan(30);
   });
 
@@ -122,7 +156,10 @@ describe.each(Object.entries(receptions))('%s reception', (_, reception) => {
       seeds.map(seed => {
         const fixes = generateTrack({ waypoints, reception, seed });
         const exactFixes = generateTrack({ waypoints });
-        const distanceM = measureFixes(fixes, index => (exactFixes[index].speedMps ?? 0) / STRIDE_M);
+        const distanceM = measureFixes(
+          fixes,
+          index => (exactFixes[index].speedMps ?? 0) / STRIDE_M,
+        );
         return Math.abs(distanceM / measureCourseM(waypoints) - 1);
       }),
     );

@@ -52,7 +52,10 @@ export function trackFix(tracker: Tracker, fix: Fix): TrackerUpdate {
   if (span && isJump(span.lastFix, fix)) {
     return consecutiveJumpCount < MAX_CONSECUTIVE_JUMPS
       ? {
-          tracker: { ...tracker, consecutiveJumpCount: consecutiveJumpCount + 1 },
+          tracker: {
+            ...tracker,
+            consecutiveJumpCount: consecutiveJumpCount + 1,
+          },
           points: [],
         }
       : breakSpan(tracker, startSpan(fix));
@@ -70,7 +73,11 @@ export function closeTracker(tracker: Tracker, timeMs: number): TrackerUpdate {
   if (!finalLeg || !hasSignal(tracker, timeMs)) {
     return breakSpan(tracker, null);
   }
-  const { tracker: counted, points } = applyLeg(tracker.odometer, finalLeg, null);
+  const { tracker: counted, points } = applyLeg(
+    tracker.odometer,
+    finalLeg,
+    null,
+  );
   return { tracker: breakSpan(counted, null).tracker, points };
 }
 
@@ -84,14 +91,19 @@ export function getTrackedDistanceM(tracker: Tracker, timeMs: number): number {
   return (hasSignal(tracker, timeMs) ? odometer : countGap(odometer)).distanceM;
 }
 
-function canExtendSpan({ lastFix }: Span, odometer: Odometer, fix: Fix): boolean {
+function canExtendSpan(
+  { lastFix }: Span,
+  odometer: Odometer,
+  fix: Fix,
+): boolean {
   const elapsedMs = fix.timeMs - lastFix.timeMs;
   if (elapsedMs <= SIGNAL_TIMEOUT_MS) {
     return true;
   }
   const gapM = measureDistanceM(lastFix.position, fix.position);
   return (
-    !odometer.isPedometerActive && gapM <= (MAX_GAP_SPEED_MPS * elapsedMs) / 1000
+    !odometer.isPedometerActive &&
+    gapM <= (MAX_GAP_SPEED_MPS * elapsedMs) / 1000
   );
 }
 
@@ -103,7 +115,11 @@ function breakSpan(tracker: Tracker, next: Span | null): TrackerUpdate {
       ? countLeg(odometer, finalLeg)
       : odometer;
   return {
-    tracker: { odometer: countGap(counted), span: next, consecutiveJumpCount: 0 },
+    tracker: {
+      odometer: countGap(counted),
+      span: next,
+      consecutiveJumpCount: 0,
+    },
     points: finalLeg ? toRoutePoints(finalLeg) : [],
   };
 }
