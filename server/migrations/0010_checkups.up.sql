@@ -13,4 +13,4 @@ CREATE TABLE checkups (
 
 CREATE UNIQUE INDEX checkups_duplicate_idx ON checkups (profile_id, kind, taken_on) WHERE status <> 'void';
 CREATE INDEX checkups_profile_idx ON checkups (profile_id);
-CREATE INDEX checkups_queue_idx ON checkups (status, created_at, id) INCLUDE (municipality);
+CREATE INDEX checkups_queue_idx ON checkups (municipality, status, created_at, id);

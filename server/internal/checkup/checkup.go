@@ -35,6 +35,7 @@ func NewService(database *postgres.Database, clock calendar.Clock) *Service {
 
 // Query selects one page of checkups. An empty Kind or ParticipantNumber matches all.
 type Query struct {
+	Municipality      string
 	Status            string
 	Kind              string
 	ParticipantNumber string
@@ -42,13 +43,16 @@ type Query struct {
 	Offset            int
 }
 
-// List returns the checkups to which actor has access, most recently entered first.
+// List returns checkups, most recently entered first.
 func (s *Service) List(ctx context.Context, actor audit.Actor, query Query) ([]db.ListCheckupsRow, error) {
+	if err := actor.Authorize(query.Municipality); err != nil {
+		return nil, err
+	}
 	if query.ParticipantNumber != "" {
-		return s.listForParticipant(ctx, actor, query)
+		return s.listForParticipant(ctx, query)
 	}
 	rows, err := s.database.ListCheckups(ctx, db.ListCheckupsParams{
-		Municipality: actor.Municipality, Status: query.Status, Kind: query.Kind, RowLimit: query.Limit, RowOffset: query.Offset,
+		Municipality: query.Municipality, Status: query.Status, Kind: query.Kind, RowLimit: query.Limit, RowOffset: query.Offset,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list checkups: %w", err)
@@ -56,11 +60,11 @@ func (s *Service) List(ctx context.Context, actor audit.Actor, query Query) ([]d
 	return rows, nil
 }
 
-func (s *Service) listForParticipant(ctx context.Context, actor audit.Actor, query Query) ([]db.ListCheckupsRow, error) {
+func (s *Service) listForParticipant(ctx context.Context, query Query) ([]db.ListCheckupsRow, error) {
 	participantNumber, _ := profile.ParseParticipantNumber(query.ParticipantNumber)
 	found, err := s.database.ListParticipantCheckups(ctx, db.ListParticipantCheckupsParams{
 		ParticipantNumber: participantNumber,
-		Municipality:      actor.Municipality, Status: query.Status, Kind: query.Kind, RowLimit: query.Limit, RowOffset: query.Offset,
+		Municipality:      query.Municipality, Status: query.Status, Kind: query.Kind, RowLimit: query.Limit, RowOffset: query.Offset,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list checkups of a participant: %w", err)
@@ -72,10 +76,10 @@ func (s *Service) listForParticipant(ctx context.Context, actor audit.Actor, que
 	return rows, nil
 }
 
-// GetPendingSummary returns how many checkups await actor's confirmation, and when the oldest was entered.
-func (s *Service) GetPendingSummary(ctx context.Context, actor audit.Actor) (db.GetPendingCheckupSummaryRow, error) {
+// GetPendingSummary returns how many checkups of municipality are pending, and when the oldest was entered.
+func (s *Service) GetPendingSummary(ctx context.Context, municipality string) (db.GetPendingCheckupSummaryRow, error) {
 	summary, err := s.database.GetPendingCheckupSummary(ctx, db.GetPendingCheckupSummaryParams{
-		Municipality: actor.Municipality, Now: s.clock.Now(),
+		Municipality: municipality, Now: s.clock.Now(),
 	})
 	if err != nil {
 		return summary, fmt.Errorf("count pending checkups: %w", err)

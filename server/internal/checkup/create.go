@@ -35,16 +35,19 @@ type Candidate struct {
 	TakenOn  time.Time
 }
 
-// Create stores one pending checkup and returns its resident.
-func (s *Service) Create(ctx context.Context, actor audit.Actor, input Input) (db.Profile, error) {
-	candidate, err := s.validate(ctx, actor, input)
+// Create stores one pending checkup for a resident of municipality and returns the resident.
+func (s *Service) Create(ctx context.Context, actor audit.Actor, municipality string, input Input) (db.Profile, error) {
+	if err := actor.Authorize(municipality); err != nil {
+		return db.Profile{}, err
+	}
+	candidate, err := s.validate(ctx, municipality, input)
 	if err != nil {
 		return db.Profile{}, err
 	}
 	return candidate.Resident, s.insertAll(ctx, actor, "checkup.create", []Candidate{candidate})
 }
 
-func (s *Service) validate(ctx context.Context, actor audit.Actor, input Input) (Candidate, error) {
+func (s *Service) validate(ctx context.Context, municipality string, input Input) (Candidate, error) {
 	today := calendar.Date(s.clock.Now())
 	switch {
 	case PointsOf(input.Kind) == 0:
@@ -55,7 +58,7 @@ func (s *Service) validate(ctx context.Context, actor audit.Actor, input Input) 
 		return Candidate{}, problem.InvalidField("takenOn", DateTooOld, "takenOn must be in the current or the previous fiscal year")
 	}
 
-	resident, err := profile.FindByParticipantNumber(ctx, s.database.Queries, actor.Municipality, input.ParticipantNumber)
+	resident, err := profile.FindByParticipantNumber(ctx, s.database.Queries, municipality, input.ParticipantNumber)
 	if err != nil {
 		return Candidate{}, err
 	}

@@ -7,7 +7,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"sanpoint.app/server/internal/audit"
 	"sanpoint.app/server/internal/checkup"
 	"sanpoint.app/server/internal/ledger"
 	"sanpoint.app/server/internal/problem"
@@ -71,16 +70,12 @@ func TestResidentOfOtherMunicipalityIsRefused(t *testing.T) {
 	assert.Equal(t, profile.OtherMunicipalityParticipant, testkit.RequireFieldError(t, s.create(ledger.KindCheckup, "2027-01-14")).Code)
 }
 
-func TestPendingSummaryCountsOnlyTheActorsMunicipality(t *testing.T) {
+func TestPendingSummaryCountsOneMunicipality(t *testing.T) {
 	s := newScenario(t)
 	s.createPending(ledger.KindCheckup)
-	for actor, expectedCount := range map[audit.Actor]int{
-		s.operator:                         1,
-		s.CreateActor(audit.Operator, "B"): 0,
-		s.CreateActor(audit.Admin, ""):     1,
-	} {
-		summary, err := s.Checkup.GetPendingSummary(t.Context(), actor)
+	for municipality, expectedCount := range map[string]int{"A": 1, "B": 0} {
+		summary, err := s.Checkup.GetPendingSummary(t.Context(), municipality)
 		require.NoError(t, err)
-		assert.Equal(t, expectedCount, summary.Count, actor.Municipality)
+		assert.Equal(t, expectedCount, summary.Count, municipality)
 	}
 }

@@ -50,8 +50,8 @@ type File struct {
 }
 
 // Import stores every row of file as a pending checkup, or none, and returns the row count.
-func (s *Service) Import(ctx context.Context, actor audit.Actor, file File) (int, error) {
-	candidates, err := s.PreviewImport(ctx, actor, file)
+func (s *Service) Import(ctx context.Context, actor audit.Actor, municipality string, file File) (int, error) {
+	candidates, err := s.PreviewImport(ctx, actor, municipality, file)
 	if err != nil {
 		return 0, err
 	}
@@ -59,7 +59,10 @@ func (s *Service) Import(ctx context.Context, actor audit.Actor, file File) (int
 }
 
 // PreviewImport returns what Import would store. Faults in the file are a csvimport.Errors.
-func (s *Service) PreviewImport(ctx context.Context, actor audit.Actor, file File) ([]Candidate, error) {
+func (s *Service) PreviewImport(ctx context.Context, actor audit.Actor, municipality string, file File) ([]Candidate, error) {
+	if err := actor.Authorize(municipality); err != nil {
+		return nil, err
+	}
 	rows, err := csvimport.Read(file.Content, file.Encoding, []csvimport.Column{
 		{Name: numberColumn, Aliases: []string{"participant", "participant no", "参加者番号", "会員番号"}},
 		{Name: kindColumn, Aliases: []string{"type", "種別", "種類", "区分"}, Optional: file.DefaultKind != ""},
@@ -76,7 +79,7 @@ func (s *Service) PreviewImport(ctx context.Context, actor audit.Actor, file Fil
 	var faults csvimport.Errors
 	isListed := map[string]bool{}
 	for _, row := range rows {
-		candidate, err := s.readRow(ctx, actor, row, file.DefaultKind)
+		candidate, err := s.readRow(ctx, municipality, row, file.DefaultKind)
 		if rowFaults, ok := errors.AsType[csvimport.Errors](err); ok {
 			faults = append(faults, rowFaults...)
 			continue
@@ -93,7 +96,7 @@ func (s *Service) PreviewImport(ctx context.Context, actor audit.Actor, file Fil
 	return candidates, faults.Err()
 }
 
-func (s *Service) readRow(ctx context.Context, actor audit.Actor, row csvimport.Row, defaultKind string) (Candidate, error) {
+func (s *Service) readRow(ctx context.Context, municipality string, row csvimport.Row, defaultKind string) (Candidate, error) {
 	var faults csvimport.Errors
 	kind, isKnownKind := parseKind(cmp.Or(row.Cells[kindColumn], defaultKind))
 	if !isKnownKind {
@@ -107,7 +110,7 @@ func (s *Service) readRow(ctx context.Context, actor audit.Actor, row csvimport.
 		return Candidate{}, faults
 	}
 
-	candidate, err := s.validate(ctx, actor, Input{ParticipantNumber: row.Cells[numberColumn], Kind: kind, TakenOn: takenOn})
+	candidate, err := s.validate(ctx, municipality, Input{ParticipantNumber: row.Cells[numberColumn], Kind: kind, TakenOn: takenOn})
 	if invalid, ok := errors.AsType[*problem.Error](err); ok {
 		field := invalid.Fields[0]
 		faults.Add(row, columnByField[field.Field], csvimport.Cause(field.Code))

@@ -29,13 +29,13 @@ func newImportScenario(t *testing.T) *scenario {
 }
 
 func (s *scenario) importText(content string) error {
-	_, err := s.Checkup.Import(s.t.Context(), s.operator, checkup.File{Content: strings.NewReader(content)})
+	_, err := s.Checkup.Import(s.t.Context(), s.operator, "A", checkup.File{Content: strings.NewReader(content)})
 	return err
 }
 
 func (s *scenario) previewAsCSV(file checkup.File) string {
 	s.t.Helper()
-	candidates, err := s.Checkup.PreviewImport(s.t.Context(), s.operator, file)
+	candidates, err := s.Checkup.PreviewImport(s.t.Context(), s.operator, "A", file)
 	require.NoError(s.t, err)
 	return checkup.FormatCSV(candidates)
 }

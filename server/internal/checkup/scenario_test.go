@@ -31,7 +31,7 @@ func newScenario(t *testing.T) *scenario {
 }
 
 func (s *scenario) create(kind, takenOn string) error {
-	_, err := s.Checkup.Create(s.t.Context(), s.operator, checkup.Input{
+	_, err := s.Checkup.Create(s.t.Context(), s.operator, s.operator.Municipality, checkup.Input{
 		ParticipantNumber: s.resident.ParticipantNumber, Kind: kind, TakenOn: testkit.ParseDate(takenOn),
 	})
 	return err
@@ -50,7 +50,7 @@ func (s *scenario) createPending(kind string) []uuid.UUID {
 
 func (s *scenario) listPending() []db.ListCheckupsRow {
 	s.t.Helper()
-	rows, err := s.Checkup.List(s.t.Context(), s.operator, checkup.Query{Status: ledger.StatusPending, Limit: 100})
+	rows, err := s.Checkup.List(s.t.Context(), s.operator, checkup.Query{Municipality: s.operator.Municipality, Status: ledger.StatusPending, Limit: 100})
 	require.NoError(s.t, err)
 	return rows
 }

@@ -3,6 +3,7 @@ package checkup
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -10,10 +11,9 @@ import (
 	"sanpoint.app/server/internal/ledger"
 	"sanpoint.app/server/internal/postgres"
 	"sanpoint.app/server/internal/postgres/db"
-	"sanpoint.app/server/internal/problem"
 )
 
-// MaxBatchSize is the most checkups that one import, confirmation or voiding can hold.
+// MaxBatchSize is the most checkups that one Import or ConfirmAll handles.
 const MaxBatchSize = 2000
 
 // Confirm adds the points of the pending checkups among checkupIDs and returns
@@ -22,15 +22,24 @@ func (s *Service) Confirm(ctx context.Context, actor audit.Actor, checkupIDs []u
 	return s.settleAll(ctx, actor, checkupIDs, ledger.StatusConfirmed)
 }
 
+// ConfirmAll confirms the oldest MaxBatchSize pending checkups of municipality.
+// enteredUntil leaves out those that were entered after the actor saw the list.
+func (s *Service) ConfirmAll(ctx context.Context, actor audit.Actor, municipality string, enteredUntil time.Time) (int, error) {
+	checkupIDs, err := s.database.ListPendingCheckupIDs(ctx, db.ListPendingCheckupIDsParams{
+		Municipality: municipality, EnteredUntil: enteredUntil, RowLimit: MaxBatchSize,
+	})
+	if err != nil {
+		return 0, fmt.Errorf("list pending checkups: %w", err)
+	}
+	return s.Confirm(ctx, actor, checkupIDs)
+}
+
 // Void cancels the pending checkups among checkupIDs and returns how many it voided.
 func (s *Service) Void(ctx context.Context, actor audit.Actor, checkupIDs []uuid.UUID) (int, error) {
 	return s.settleAll(ctx, actor, checkupIDs, ledger.StatusVoid)
 }
 
 func (s *Service) settleAll(ctx context.Context, actor audit.Actor, checkupIDs []uuid.UUID, status string) (int, error) {
-	if len(checkupIDs) > MaxBatchSize {
-		return 0, problem.InvalidField("ids", problem.TooLong, "ids must have at most %d items", MaxBatchSize)
-	}
 	settledCount := 0
 	err := s.database.InTx(ctx, func(tx postgres.Tx) error {
 		checkups, err := tx.ListCheckupsByID(ctx, checkupIDs)

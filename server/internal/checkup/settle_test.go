@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"sanpoint.app/server/internal/audit"
 	"sanpoint.app/server/internal/ledger"
@@ -47,13 +48,25 @@ func TestSuspendedResidentsCheckupStaysPending(t *testing.T) {
 
 func TestBatchWithAnotherMunicipalitysCheckupConfirmsNothing(t *testing.T) {
 	s := newScenario(t)
-	operatorOfA := s.operator
-	s.createPending(ledger.KindCheckup)
-	s.operator, s.resident = s.CreateActor(audit.Admin, ""), s.RegisterResident("B").Profile
+	checkupIDs := s.createPending(ledger.KindCheckup)
+	s.operator, s.resident = s.CreateActor(audit.Operator, "B"), s.RegisterResident("B").Profile
+	checkupIDs = append(checkupIDs, s.createPending(ledger.KindCheckup)...)
 
-	_, err := s.Checkup.Confirm(t.Context(), operatorOfA, s.createPending(ledger.KindCheckup))
+	_, err := s.Checkup.Confirm(t.Context(), s.operator, checkupIDs)
 	assert.Equal(t, problem.Forbidden, problem.CodeOf(err))
-	assert.Len(t, s.listPending(), 2)
+	assert.Len(t, s.listPending(), 1)
+}
+
+func TestConfirmAllLeavesLaterEntriesPending(t *testing.T) {
+	s := newScenario(t)
+	s.createPending(ledger.KindCheckup)
+	listedAt := s.Clock.Now()
+	s.SetTime("2027-01-15T13:00:00+09:00")
+	s.createPending(ledger.KindBodyComposition)
+
+	_, err := s.Checkup.ConfirmAll(t.Context(), s.operator, "A", listedAt)
+	require.NoError(t, err)
+	assert.Equal(t, 50, s.GetBalance(s.resident.ID))
 }
 
 func TestParallelConfirmAndVoidSettleEachCheckupOnce(t *testing.T) {

@@ -28,6 +28,10 @@ var refusalByStatus = map[Status]problem.Code{
 	Cancelled: problem.EventCancelled,
 }
 
+func newClosedError(status Status) error {
+	return problem.New(refusalByStatus[status], "event status is %s", status)
+}
+
 // CheckInAtDesk checks in the resident with participantNumber, without a code, and returns their profile.
 func (s *Service) CheckInAtDesk(ctx context.Context, actor audit.Actor, eventID uuid.UUID, participantNumber string) (db.Profile, error) {
 	event, err := s.Get(ctx, actor, eventID)
@@ -81,7 +85,7 @@ func lockEligibleEvent(ctx context.Context, tx postgres.Tx, account ledger.Accou
 	case event.Municipality != account.Profile.Municipality:
 		return db.Event{}, problem.New(problem.OtherMunicipality, "event is for residents of municipality %s", event.Municipality)
 	case status != Open:
-		return db.Event{}, problem.New(refusalByStatus[status], "event status is %s", status)
+		return db.Event{}, newClosedError(status)
 	}
 	return event, account.RequireActive()
 }

@@ -19,9 +19,6 @@ func (s *Service) Create(ctx context.Context, actor audit.Actor, municipality st
 	if err := actor.Authorize(municipality); err != nil {
 		return event, err
 	}
-	if municipality != "A" && municipality != "B" {
-		return event, problem.InvalidField("municipality", problem.Required, "municipality must be A or B")
-	}
 	if err := fields.Validate(); err != nil {
 		return event, err
 	}

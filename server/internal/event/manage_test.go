@@ -63,11 +63,11 @@ func TestCancelledEventCannotBeEdited(t *testing.T) {
 	assert.Equal(t, problem.EventCancelled, problem.CodeOf(s.Event.Update(t.Context(), s.operator, s.event.ID, s.NewEventFields())))
 }
 
-func TestSearchListsOnlyTheActorsMunicipality(t *testing.T) {
+func TestSearchListsOnlyOneMunicipality(t *testing.T) {
 	s := newScenario(t, event.ModePoster)
 	s.CreateEvent("B", s.NewEventFields())
 
-	rows, err := s.Event.Search(t.Context(), s.operator, false, event.Query{Search: "PARK", Limit: 10})
+	rows, err := s.Event.Search(t.Context(), s.operator, "A", false, event.Query{Search: "PARK", Limit: 10})
 	require.NoError(t, err)
 	require.Len(t, rows, 1)
 	assert.Equal(t, s.event.ID, rows[0].Event.ID)

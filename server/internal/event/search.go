@@ -30,10 +30,13 @@ func (s *Service) Get(ctx context.Context, actor audit.Actor, eventID uuid.UUID)
 	return event, nil
 }
 
-// Search returns the actor's ended events, or the others, whose title or venue contains query.Search.
-func (s *Service) Search(ctx context.Context, actor audit.Actor, ended bool, query Query) ([]db.SearchEventsRow, error) {
+// Search returns the ended events of municipality, or the others, whose title or venue contains query.Search.
+func (s *Service) Search(ctx context.Context, actor audit.Actor, municipality string, ended bool, query Query) ([]db.SearchEventsRow, error) {
+	if err := actor.Authorize(municipality); err != nil {
+		return nil, err
+	}
 	events, err := s.database.SearchEvents(ctx, db.SearchEventsParams{
-		Municipality: actor.Municipality, Now: s.clock.Now(), Ended: ended,
+		Municipality: municipality, Now: s.clock.Now(), Ended: ended,
 		Search: query.Search, RowLimit: query.Limit, RowOffset: query.Offset,
 	})
 	if err != nil {

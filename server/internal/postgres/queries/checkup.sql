@@ -21,7 +21,7 @@ SELECT sqlc.embed(checkups), profiles.nickname, profiles.participant_number,
 FROM checkups
 JOIN profiles ON profiles.id = checkups.profile_id
 WHERE checkups.status = @status
-    AND @municipality::text IN ('', checkups.municipality)
+    AND checkups.municipality = @municipality
     AND @kind::text IN ('', checkups.kind)
 ORDER BY checkups.created_at DESC, checkups.id DESC
 LIMIT @row_limit::integer OFFSET @row_offset::integer;
@@ -34,7 +34,7 @@ FROM checkups
 JOIN profiles ON profiles.id = checkups.profile_id
 WHERE profiles.participant_number = @participant_number
     AND checkups.status = @status
-    AND @municipality::text IN ('', checkups.municipality)
+    AND checkups.municipality = @municipality
     AND @kind::text IN ('', checkups.kind)
 ORDER BY checkups.created_at DESC, checkups.id DESC
 LIMIT @row_limit::integer OFFSET @row_offset::integer;
@@ -42,4 +42,10 @@ LIMIT @row_limit::integer OFFSET @row_offset::integer;
 -- name: GetPendingCheckupSummary :one
 SELECT count(*)::integer AS count, coalesce(min(created_at), @now::timestamptz)::timestamptz AS oldest_created_at
 FROM checkups
-WHERE status = 'pending' AND @municipality::text IN ('', municipality);
+WHERE status = 'pending' AND municipality = @municipality;
+
+-- name: ListPendingCheckupIDs :many
+SELECT id FROM checkups
+WHERE status = 'pending' AND municipality = @municipality AND created_at <= @entered_until
+ORDER BY created_at, id
+LIMIT @row_limit::integer;

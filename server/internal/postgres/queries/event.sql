@@ -40,7 +40,7 @@ LIMIT @row_limit::integer;
 SELECT sqlc.embed(events),
     (SELECT count(*) FROM event_checkins WHERE event_id = events.id)::integer AS attendee_count
 FROM events
-WHERE @municipality::text IN ('', municipality)
+WHERE municipality = @municipality
     AND (ends_at < @now) = @ended::boolean
     AND strpos(lower(title || ' ' || venue), lower(@search::text)) > 0
 ORDER BY CASE WHEN @ended::boolean THEN starts_at END DESC, starts_at, id
