@@ -1,21 +1,20 @@
 package event
 
 import (
-	"strings"
 	"time"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 
 	"sanpoint.app/server/internal/problem"
 )
 
-// The limits of Fields. Lengths are in characters.
+// MaxPoints is the most that one check-in can award.
+const MaxPoints = 500
+
 const (
-	MaxTitleLength       = 100
-	MaxVenueLength       = 100
-	MaxDescriptionLength = 2000
-	MaxPoints            = 500
+	maxTitleLength       = 100
+	maxVenueLength       = 100
+	maxDescriptionLength = 2000
 )
 
 // EndNotAfterStart is the field code for an empty or reversed period.
@@ -36,17 +35,11 @@ type Fields struct {
 // Validate returns an InvalidInput error that names every invalid field.
 func (f Fields) Validate() error {
 	var invalid problem.FieldErrors
-	checkText := func(field, value string, isRequired bool, maxLength int) {
-		if isRequired && strings.TrimSpace(value) == "" {
-			invalid.Add(field, problem.Required, "%s is required", field)
-		}
-		if utf8.RuneCountInString(value) > maxLength {
-			invalid.Add(field, problem.TooLong, "%s must be at most %d characters", field, maxLength)
-		}
+	invalid.RequireText("title", f.Title, maxTitleLength)
+	invalid.RequireText("venue", f.Venue, maxVenueLength)
+	if f.Description != "" {
+		invalid.RequireText("description", f.Description, maxDescriptionLength)
 	}
-	checkText("title", f.Title, true, MaxTitleLength)
-	checkText("venue", f.Venue, true, MaxVenueLength)
-	checkText("description", f.Description, false, MaxDescriptionLength)
 
 	if f.StartsAt.IsZero() {
 		invalid.Add("startsAt", problem.Required, "startsAt is required")

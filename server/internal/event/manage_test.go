@@ -18,8 +18,8 @@ func TestInvalidFieldIsNamed(t *testing.T) {
 	s := newScenario(t, event.ModePoster)
 	for expectedField, invalidate := range map[string]func(*event.Fields){
 		"title":       func(f *event.Fields) { f.Title = "　" },
-		"venue":       func(f *event.Fields) { f.Venue = strings.Repeat("公", event.MaxVenueLength+1) },
-		"description": func(f *event.Fields) { f.Description = strings.Repeat("a", event.MaxDescriptionLength+1) },
+		"venue":       func(f *event.Fields) { f.Venue = strings.Repeat("公", 101) },
+		"description": func(f *event.Fields) { f.Description = strings.Repeat("a", 2001) },
 		"startsAt":    func(f *event.Fields) { f.StartsAt = time.Time{} },
 		"endsAt":      func(f *event.Fields) { f.EndsAt = f.StartsAt },
 		"points":      func(f *event.Fields) { f.Points = event.MaxPoints + 1 },
