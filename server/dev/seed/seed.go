@@ -43,6 +43,8 @@ func LoadDemo(ctx context.Context, services *services.Services, clock *standin.C
 	steps := []func(context.Context) error{
 		d.loadResidents,
 		d.loadActivity,
+		d.loadEvents,
+		d.loadCheckups,
 		d.loadHealthRecords,
 		d.loadWalks,
 		d.loadNotices,

@@ -1,33 +1,19 @@
 package console
 
 import (
-	"cmp"
-
-	"github.com/google/uuid"
-
 	"sanpoint.app/server/internal/event"
-	"sanpoint.app/server/internal/images"
 	"sanpoint.app/server/internal/postgres/db"
 )
 
 type eventFormPage struct {
 	// Event is nil for a new event.
-	Event         *db.Event
-	MaxPoints     int
-	MaxImageBytes int64
-	// LostImage is true when a refused form had a file, which a browser does not select again.
-	LostImage bool
-}
-
-func renderEventForm(r *request, edited *db.Event) error {
-	return r.render("events/form", eventFormPage{
-		Event: edited, MaxPoints: event.MaxPoints, MaxImageBytes: images.MaxBytes, LostImage: len(r.form.files[images.FieldName]) > 0,
-	})
+	Event     *db.Event
+	MaxPoints int
 }
 
 func (c *console) showNewEventForm(r *request) error {
 	r.form.setDefault("codeMode", event.ModePoster)
-	return renderEventForm(r, nil)
+	return r.render("events/form", eventFormPage{MaxPoints: event.MaxPoints})
 }
 
 func (c *console) showEditEventForm(r *request) error {
@@ -43,11 +29,12 @@ func (c *console) showEditEventForm(r *request) error {
 	r.form.setDefault("endsAt", edited.EndsAt.In(location).Format(dateTimeLayout))
 	r.form.setDefault("points", edited.Points)
 	r.form.setDefault("codeMode", edited.CodeMode)
-	return renderEventForm(r, &edited)
+	r.form.setDefaultImage(edited.ImageID)
+	return r.render("events/form", eventFormPage{Event: &edited, MaxPoints: event.MaxPoints})
 }
 
 func (c *console) createEvent(r *request) error {
-	fields, err := c.readEventForm(r, nil)
+	fields, err := readEventForm(r)
 	if err != nil {
 		return err
 	}
@@ -63,7 +50,7 @@ func (c *console) updateEvent(r *request) error {
 	if err != nil {
 		return err
 	}
-	fields, err := c.readEventForm(r, edited.ImageID)
+	fields, err := readEventForm(r)
 	if err != nil {
 		return err
 	}
@@ -73,8 +60,11 @@ func (c *console) updateEvent(r *request) error {
 	return r.redirect(formatEventPath(edited.ID), "common.saved")
 }
 
-// readEventForm stores an uploaded image only when the other fields are valid.
-func (c *console) readEventForm(r *request, currentImageID *uuid.UUID) (event.Fields, error) {
+func readEventForm(r *request) (event.Fields, error) {
+	imageID, err := r.saveFormImage()
+	if err != nil {
+		return event.Fields{}, err
+	}
 	fields := event.Fields{
 		Title:       r.form.getText("title"),
 		Venue:       r.form.getText("venue"),
@@ -83,14 +73,7 @@ func (c *console) readEventForm(r *request, currentImageID *uuid.UUID) (event.Fi
 		EndsAt:      r.form.getDateTime("endsAt"),
 		Points:      r.form.getInt("points"),
 		CodeMode:    r.form.getText("codeMode"),
+		ImageID:     imageID,
 	}
-	if err := cmp.Or(r.form.getError(), fields.Validate()); err != nil {
-		return fields, err
-	}
-	if r.form.getBool("removeImage") {
-		currentImageID = nil
-	}
-	uploadedImageID, err := c.services.Images.SaveFromForm(r.ctx, r.MultipartForm)
-	fields.ImageID = cmp.Or(uploadedImageID, currentImageID)
-	return fields, err
+	return fields, r.form.getError()
 }

@@ -5,19 +5,17 @@ import (
 
 	"sanpoint.app/server/internal/audit"
 	"sanpoint.app/server/internal/event"
-	"sanpoint.app/server/internal/images"
 	"sanpoint.app/server/internal/postgres/db"
 )
 
 func (c *console) listEventRoutes() []route {
-	const maxFormBytes = images.MaxBytes + defaultMaxBodyBytes
 	return []route{
 		{pattern: "GET /console/events", role: audit.Operator, handle: c.showEvents},
 		{pattern: "GET /console/events/new", role: audit.Operator, handle: c.showNewEventForm},
-		{pattern: "POST /console/events/new", role: audit.Operator, handle: c.createEvent, formPage: c.showNewEventForm, maxBodyBytes: maxFormBytes},
+		{pattern: "POST /console/events/new", role: audit.Operator, handle: c.createEvent, formPage: c.showNewEventForm, maxBodyBytes: maxImageFormBytes},
 		{pattern: "GET /console/events/{id}", role: audit.Operator, handle: c.showEvent},
 		{pattern: "GET /console/events/{id}/edit", role: audit.Operator, handle: c.showEditEventForm},
-		{pattern: "POST /console/events/{id}/edit", role: audit.Operator, handle: c.updateEvent, formPage: c.showEditEventForm, maxBodyBytes: maxFormBytes},
+		{pattern: "POST /console/events/{id}/edit", role: audit.Operator, handle: c.updateEvent, formPage: c.showEditEventForm, maxBodyBytes: maxImageFormBytes},
 		{pattern: "POST /console/events/{id}/cancel", role: audit.Operator, handle: c.cancelEvent, formPage: c.showEvent},
 		{pattern: "POST /console/events/{id}/reissue", role: audit.Operator, handle: c.reissueEventCode, formPage: c.showEvent},
 		{pattern: "POST /console/events/{id}/check-in", role: audit.Operator, handle: c.checkInAtDesk, formPage: c.showEvent},

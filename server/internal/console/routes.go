@@ -5,6 +5,8 @@ import "slices"
 func (c *console) listRoutes() []route {
 	return slices.Concat(
 		c.listSessionRoutes(),
+		c.listCheckupRoutes(),
+		c.listEventRoutes(),
 		c.listMallRoutes(),
 		c.listNoticeRoutes(),
 	)

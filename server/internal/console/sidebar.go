@@ -24,7 +24,7 @@ func (c *console) listNavigationItems() []navigationItem {
 		{Path: "/console", LabelID: "nav.overview", Icon: "layout-dashboard", role: audit.Operator},
 		{Path: "/console/exchanges", LabelID: "nav.exchanges", Icon: "gift", role: audit.Operator},
 		{Path: "/console/gift-codes", LabelID: "nav.giftCodes", Icon: "ticket", role: audit.Operator},
-		{Path: "/console/checkups", LabelID: "nav.checkups", Icon: "stethoscope", role: audit.Operator},
+		{Path: "/console/checkups", LabelID: "nav.checkups", Icon: "stethoscope", role: audit.Operator, countBadge: c.countPendingCheckups},
 		{Path: "/console/events", LabelID: "nav.events", Icon: "calendar-check", role: audit.Operator},
 		{Path: "/console/notices", LabelID: "nav.notices", Icon: "bell", role: audit.Operator},
 		{Path: "/console/participants", LabelID: "nav.participants", Icon: "users", role: audit.Operator},

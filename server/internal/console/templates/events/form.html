@@ -15,12 +15,7 @@
   {{template "input" field .Form "points" "events.points" | inputMode "numeric" | required | hint (t "events.pointsHint" "Count" .Data.MaxPoints)}}
   {{template "textarea" field .Form "description" "events.description" | rows 6}}
   {{template "radios" field .Form "codeMode" "events.codeMode" | option "poster" (t "events.mode.poster") | option "rotating" (t "events.mode.rotating") | hint (t "events.codeModeHint")}}
-  {{with .Data.Event}}{{with .ImageID}}
-  <img class="event-image" src="/images/{{.}}" alt="{{t "events.currentImage"}}">
-  {{template "checkbox" field $.Form "removeImage" "events.removeImage"}}
-  {{end}}{{end}}
-  {{if .Data.LostImage}}<div class="alert warning">{{icon "triangle-alert"}}<p>{{t "events.chooseImageAgain"}}</p></div>{{end}}
-  {{template "input" field .Form "image" "events.image" | type "file" | accept "image/jpeg,image/png,image/webp" | maxBytes .Data.MaxImageBytes | hint (t "events.imageHint")}}
+  {{template "imageField" .Form}}
   <div class="row"><button class="button primary">{{if .Data.Event}}{{t "common.save"}}{{else}}{{t "events.publish"}}{{end}}</button></div>
 </form>
 {{end}}

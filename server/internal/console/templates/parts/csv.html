@@ -1,7 +1,10 @@
 {{/* Takes the form state. The form needs enctype="multipart/form-data"; read it with getCSVFile. */}}
-{{define "csvFields"}}
-{{template "input" field . "file" "csv.file" | type "file" | accept ".csv,.tsv,.txt" | maxBytes 2097152 | required | hint (t "csv.fileHint")}}
-{{template "select" field . "encoding" "csv.encoding" | option "utf-8" "UTF-8" | option "shift_jis" "Shift_JIS" | hint (t "csv.encodingHint")}}
+{{define "csvFields"}}{{template "csvFileFields" field . "file" "csv.file" | hint (t "csv.fileHint")}}{{end}}
+
+{{/* Takes the file field, for an import whose hint states other limits. */}}
+{{define "csvFileFields"}}
+{{template "input" . | type "file" | accept ".csv,.tsv,.txt" | maxBytes 2097152 | required}}
+{{template "select" field .Form "encoding" "csv.encoding" | option "utf-8" "UTF-8" | option "shift_jis" "Shift_JIS" | hint (t "csv.encodingHint")}}
 {{end}}
 
 {{/* Takes the result of toCSVFaults. Each cause needs a message csv.cause.<cause>. */}}
