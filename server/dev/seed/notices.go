@@ -2,6 +2,7 @@ package seed
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -50,8 +51,8 @@ func (d *demo) loadNotices(ctx context.Context) error {
 
 func (d *demo) loadNotice(ctx context.Context, demoNotice demoNotice) error {
 	admin := getStaffActor(audit.Admin, "")
-	publishAt := d.now.AddDate(0, 0, -demoNotice.daysAgo).Truncate(time.Hour)
-	d.clock.Set(d.now.AddDate(0, 0, -max(demoNotice.daysAgo, 0)))
+	publishAt := time.Date(d.now.Year(), d.now.Month(), d.now.Day()-demoNotice.daysAgo, 10, 0, 0, 0, d.now.Location())
+	d.clock.Set(slices.MinFunc([]time.Time{publishAt, d.now}, time.Time.Compare))
 	if demoNotice.hasImage {
 		imageID, err := d.saveLandscape(ctx)
 		if err != nil {

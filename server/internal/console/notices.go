@@ -61,7 +61,9 @@ func (c *console) listNotices(r *request) error {
 		status = ""
 	}
 	pageRange := r.getPageRange()
-	notices, err := c.services.Notice.ListForStaff(r.ctx, r.actor, status, pageRange.limit, pageRange.offset)
+	notices, err := c.services.Notice.ListForStaff(r.ctx, r.actor, notice.Filter{
+		Municipality: r.municipality, Status: status, Limit: pageRange.limit, Offset: pageRange.offset,
+	})
 	if err != nil {
 		return err
 	}

@@ -73,7 +73,7 @@ func TestOperatorListsOwnNoticesAndPublishedProgramWideOnes(t *testing.T) {
 	f.createDraft("", "Admin's draft")
 	f.publish("B", "For B")
 
-	listed, err := f.Notice.ListForStaff(t.Context(), f.CreateActor(audit.Operator, "A"), "", 10, 0)
+	listed, err := f.Notice.ListForStaff(t.Context(), f.CreateActor(audit.Operator, "A"), notice.Filter{Municipality: "A", Limit: 10})
 
 	require.NoError(t, err)
 	require.Len(t, listed, 2)

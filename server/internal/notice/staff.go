@@ -13,11 +13,21 @@ import (
 // Counted is a notice with the number of residents who have read it.
 type Counted = db.ListNoticesForStaffRow
 
-// ListForStaff returns the notices that actor can see: drafts, then the latest
-// first. An empty status matches all of them.
-func (s *Service) ListForStaff(ctx context.Context, actor audit.Actor, status string, limit, offset int) ([]Counted, error) {
+// Filter selects a page of one municipality's notices, including the program-wide ones.
+type Filter struct {
+	Municipality string
+	// Status is empty for every status.
+	Status        string
+	Limit, Offset int
+}
+
+// ListForStaff returns drafts first, then the other notices from the latest publication.
+func (s *Service) ListForStaff(ctx context.Context, actor audit.Actor, filter Filter) ([]Counted, error) {
+	if err := actor.Authorize(filter.Municipality); err != nil {
+		return nil, err
+	}
 	notices, err := s.database.ListNoticesForStaff(ctx, db.ListNoticesForStaffParams{
-		Municipality: actor.Municipality, Status: status, RowLimit: limit, RowOffset: offset,
+		Municipality: filter.Municipality, IsAdmin: actor.Role == audit.Admin, Status: filter.Status, RowLimit: filter.Limit, RowOffset: filter.Offset,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list notices: %w", err)
@@ -27,7 +37,9 @@ func (s *Service) ListForStaff(ctx context.Context, actor audit.Actor, status st
 
 // GetForStaff returns one notice that actor can see.
 func (s *Service) GetForStaff(ctx context.Context, actor audit.Actor, id uuid.UUID) (Counted, error) {
-	notices, err := s.database.ListNoticesForStaff(ctx, db.ListNoticesForStaffParams{Municipality: actor.Municipality, ID: &id, RowLimit: 1})
+	notices, err := s.database.ListNoticesForStaff(ctx, db.ListNoticesForStaffParams{
+		Municipality: actor.Municipality, IsAdmin: actor.Role == audit.Admin, ID: &id, RowLimit: 1,
+	})
 	if err != nil {
 		return Counted{}, fmt.Errorf("get notice: %w", err)
 	}

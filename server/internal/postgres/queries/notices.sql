@@ -19,12 +19,12 @@ UPDATE notices SET status = 'published', published_at = @now::timestamptz, updat
 WHERE status = 'scheduled' AND published_at <= @now
 RETURNING *;
 
--- An empty municipality is an admin's. Other staff also see what was published to both municipalities.
+-- An empty municipality matches both. Only an admin sees an unpublished program-wide notice.
 -- name: ListNoticesForStaff :many
 SELECT sqlc.embed(notices),
     (SELECT coalesce(sum(read_count), 0) FROM notice_read_counts WHERE notice_id = notices.id)::integer AS read_count
 FROM notices
-WHERE (@municipality::text IN ('', municipality) OR (municipality IS NULL AND status = 'published'))
+WHERE (@municipality::text IN ('', municipality) OR (municipality IS NULL AND (status = 'published' OR @is_admin::boolean)))
     AND @status::text IN ('', status)
     AND (sqlc.narg(id)::uuid IS NULL OR id = sqlc.narg(id))
 ORDER BY published_at DESC NULLS FIRST, id DESC
