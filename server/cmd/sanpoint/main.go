@@ -16,9 +16,10 @@ import (
 const usage = `usage: sanpoint COMMAND
 
 Commands:
-  serve      serve the API and the console, and run the jobs
-  migrate    bring the database schema up to date
-  reencrypt  move every gift code to the first key of ENCRYPTION_KEYS`
+  serve         serve the API and the console, and run the jobs
+  migrate       bring the database schema up to date
+  create-admin  create an administrator, or restore one's access: -email ADDRESS -name NAME
+  reencrypt     move every gift code to the first key of ENCRYPTION_KEYS`
 
 func main() {
 	if err := run(os.Args[1:]); err != nil {
@@ -38,6 +39,8 @@ func run(arguments []string) error {
 		return serve(ctx)
 	case "migrate":
 		return migrate()
+	case "create-admin":
+		return createAdmin(ctx, arguments[1:])
 	case "reencrypt":
 		return reencrypt(ctx)
 	default:

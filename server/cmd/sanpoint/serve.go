@@ -22,7 +22,8 @@ import (
 func serve(ctx context.Context) error {
 	settings, settingsErr := config.Load()
 	files, filesErr := openFileStore()
-	if err := errors.Join(settingsErr, filesErr); err != nil {
+	mailSender, mailErr := newMailSender()
+	if err := errors.Join(settingsErr, filesErr, mailErr); err != nil {
 		return err
 	}
 	logger := logging.NewLogger(os.Stdout, settings.LogLevel)
@@ -43,6 +44,7 @@ func serve(ctx context.Context) error {
 		Database: database,
 		Clock:    calendar.NewClock(time.Now, settings.ProgramTimeZone),
 		Logger:   logger,
+		Mail:     mailSender,
 		Files:    files,
 	})
 	if err != nil {

@@ -40,3 +40,11 @@ func (a Actor) Authorize(municipality string) error {
 	}
 	return problem.New(problem.Forbidden, "staff of municipality %q have no access to municipality %q", a.Municipality, municipality)
 }
+
+// AuthorizeManager is Authorize for an operation that an operator may not perform.
+func (a Actor) AuthorizeManager(municipality string) error {
+	if !a.Role.Includes(Manager) {
+		return problem.New(problem.Forbidden, "role %s does not include role %s", a.Role, Manager)
+	}
+	return a.Authorize(municipality)
+}

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"io/fs"
 	"math"
+	"slices"
 	"strings"
 	"sync"
 	"time"
@@ -24,34 +25,47 @@ var languages = []language.Tag{language.Japanese, language.English}
 
 var languageMatcher = language.NewMatcher(languages)
 
-var loadMessages = sync.OnceValues(func() (*i18n.Bundle, error) {
+type catalog struct {
+	bundle *i18n.Bundle
+	// messageIDs is sorted.
+	messageIDs []string
+}
+
+var loadCatalog = sync.OnceValues(func() (catalog, error) {
 	bundle := i18n.NewBundle(languages[0])
+	var ids []string
 	for _, path := range listFiles(messageFiles, "messages/*.json") {
-		if _, err := bundle.LoadMessageFileFS(messageFiles, path); err != nil {
-			return nil, fmt.Errorf("load %s: %w", path, err)
+		file, err := bundle.LoadMessageFileFS(messageFiles, path)
+		if err != nil {
+			return catalog{}, fmt.Errorf("load %s: %w", path, err)
+		}
+		for _, entry := range file.Messages {
+			ids = append(ids, entry.ID)
 		}
 	}
-	return bundle, nil
+	slices.Sort(ids)
+	return catalog{bundle: bundle, messageIDs: slices.Compact(ids)}, nil
 })
 
 // locale translates and formats for one language.
 type locale struct {
-	language  string
-	localizer *i18n.Localizer
-	printer   *message.Printer
-	location  *time.Location
+	language   string
+	localizer  *i18n.Localizer
+	messageIDs []string
+	printer    *message.Printer
+	location   *time.Location
 }
 
 func newLocales(location *time.Location) (map[string]*locale, error) {
-	bundle, err := loadMessages()
+	messages, err := loadCatalog()
 	if err != nil {
 		return nil, err
 	}
 	locales := map[string]*locale{}
 	for _, tag := range languages {
 		locales[tag.String()] = &locale{
-			language: tag.String(), localizer: i18n.NewLocalizer(bundle, tag.String()),
-			printer: message.NewPrinter(tag), location: location,
+			language: tag.String(), localizer: i18n.NewLocalizer(messages.bundle, tag.String()),
+			messageIDs: messages.messageIDs, printer: message.NewPrinter(tag), location: location,
 		}
 	}
 	return locales, nil

@@ -53,7 +53,9 @@ func (r *request) serve(route route) error {
 	}
 	if refusal, ok := errors.AsType[*problem.Error](err); ok && route.formPage != nil && isCorrectable(refusal) {
 		r.form.refusal, r.status = refusal, web.StatusOf(refusal.Code)
-		r.pageURL = r.getReferringURL()
+		if r.Method != http.MethodGet {
+			r.pageURL = r.getReferringURL()
+		}
 		return route.formPage(r)
 	}
 	return err

@@ -5,6 +5,7 @@ import (
 	"strings"
 
 	"sanpoint.app/server/internal/audit"
+	"sanpoint.app/server/internal/program"
 )
 
 type navigationItem struct {
@@ -39,9 +40,9 @@ func (c *console) listNavigationItems() []navigationItem {
 type sidebar struct {
 	Items []navigationItem
 	// Municipality is the code of the one being worked on.
-	Municipality    string
-	Municipalities  []option
-	IsSetupComplete bool
+	Municipality   string
+	Municipalities []option
+	Setup          program.Status
 }
 
 func (r *request) loadSidebar() (*sidebar, error) {
@@ -58,7 +59,7 @@ func (r *request) loadSidebar() (*sidebar, error) {
 		name := cmp.Or(status.Name.In(r.locale.language), unnamed)
 		result.Municipalities = append(result.Municipalities, option{Value: status.Code, Label: name})
 		if status.Code == r.municipality {
-			result.IsSetupComplete = status.IsComplete()
+			result.Setup = status
 		}
 	}
 	for _, item := range r.console.listNavigationItems() {

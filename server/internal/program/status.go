@@ -41,3 +41,17 @@ func (s *Service) ListStatuses(ctx context.Context) ([]Status, error) {
 	}
 	return statuses, nil
 }
+
+// GetStatus returns the Status of one municipality.
+func (s *Service) GetStatus(ctx context.Context, municipality string) (Status, error) {
+	statuses, err := s.ListStatuses(ctx)
+	if err != nil {
+		return Status{}, err
+	}
+	for _, status := range statuses {
+		if status.Code == municipality {
+			return status, nil
+		}
+	}
+	return Status{}, fmt.Errorf("no municipality has code %q", municipality)
+}

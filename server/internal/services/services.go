@@ -6,6 +6,7 @@ import (
 
 	"sanpoint.app/server/internal/account"
 	"sanpoint.app/server/internal/activity"
+	"sanpoint.app/server/internal/audit"
 	"sanpoint.app/server/internal/calendar"
 	"sanpoint.app/server/internal/checkup"
 	"sanpoint.app/server/internal/config"
@@ -44,6 +45,7 @@ type Services struct {
 
 	Account      *account.Service
 	Activity     *activity.Service
+	Audit        *audit.Log
 	Checkup      *checkup.Service
 	Event        *event.Service
 	Images       *images.Service
@@ -57,6 +59,7 @@ type Services struct {
 	Profile      *profile.Service
 	Program      *program.Service
 	Ranking      *ranking.Service
+	Settings     *program.Settings
 	Staff        *staff.Service
 	Walk         *walk.Service
 }
@@ -65,16 +68,18 @@ type Services struct {
 func New(dependencies Dependencies) *Services {
 	database, clock, settings := dependencies.Database, dependencies.Clock, dependencies.Config
 	limiter := ratelimit.NewLimiter(database, clock, settings.HashKey)
+	exchanges := exchange.NewService(database, clock, settings.EncryptionKeys, settings.HashKey)
 	return &Services{
 		Dependencies: dependencies,
 
 		Account:      account.NewService(database, clock, limiter, settings.SessionKeys, settings.HashKey),
 		Activity:     activity.NewService(database, clock),
+		Audit:        audit.NewLog(database),
 		Checkup:      checkup.NewService(database, clock),
 		Event:        event.NewService(database, clock, limiter, settings.HashKey),
 		Images:       images.NewService(database, clock, dependencies.Files, dependencies.Logger),
 		HealthRecord: healthrecord.NewService(database, clock),
-		Exchange:     exchange.NewService(database, clock, settings.EncryptionKeys, settings.HashKey),
+		Exchange:     exchanges,
 		Ledger:       ledger.NewService(database, clock),
 		Limiter:      limiter,
 		Mall:         mall.NewService(database, clock),
@@ -83,7 +88,8 @@ func New(dependencies Dependencies) *Services {
 		Profile:      profile.NewService(database, clock),
 		Program:      program.NewService(database),
 		Ranking:      ranking.NewService(database, clock),
-		Staff:        staff.NewService(database, clock, limiter, dependencies.Mail, settings.HashKey, settings.PublicURL),
+		Settings:     program.NewSettings(database, clock),
+		Staff:        staff.NewService(database, clock, limiter, exchanges, dependencies.Mail, settings.HashKey, settings.PublicURL),
 		Walk:         walk.NewService(database, clock, limiter),
 	}
 }

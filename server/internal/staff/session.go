@@ -8,6 +8,8 @@ import (
 	"sync"
 	"time"
 
+	"github.com/google/uuid"
+
 	"sanpoint.app/server/internal/postgres"
 	"sanpoint.app/server/internal/postgres/db"
 	"sanpoint.app/server/internal/problem"
@@ -31,13 +33,18 @@ var (
 
 // SignIn returns a new session token. Every mismatch is the same InvalidCode error.
 func (s *Service) SignIn(ctx context.Context, email, password, clientAddress string) (string, error) {
-	row, err := s.checkCredentials(ctx, normalizeEmail(email), password, clientAddress)
+	row, err := s.checkCredentials(ctx, foldText(email), password, clientAddress)
 	if err != nil {
 		return "", err
 	}
+	return s.createSession(ctx, s.database.Queries, row.ID, *row.PasswordHash)
+}
+
+// createSession fails when the member was deactivated or no longer has passwordHash.
+func (s *Service) createSession(ctx context.Context, queries *db.Queries, staffID uuid.UUID, passwordHash string) (string, error) {
 	token := rand.Text()
-	rowCount, err := s.database.CreateStaffSession(ctx, db.CreateStaffSessionParams{
-		TokenHash: s.hashSessionToken(token), StaffID: row.ID, PasswordHash: row.PasswordHash, Now: s.clock.Now(),
+	rowCount, err := queries.CreateStaffSession(ctx, db.CreateStaffSessionParams{
+		TokenHash: s.hashSessionToken(token), StaffID: staffID, PasswordHash: &passwordHash, Now: s.clock.Now(),
 	})
 	if err != nil {
 		return "", fmt.Errorf("create staff session: %w", err)
@@ -89,6 +96,20 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Member, error
 func (s *Service) SignOut(ctx context.Context, token string) error {
 	if err := s.database.DeleteStaffSession(ctx, s.hashSessionToken(token)); err != nil {
 		return fmt.Errorf("delete staff session: %w", err)
+	}
+	return nil
+}
+
+// DeleteExpired removes the sessions and links that no longer work.
+func (s *Service) DeleteExpired(ctx context.Context) error {
+	now := s.clock.Now()
+	return errors.Join(s.database.DeleteExpiredStaffSessions(ctx, now.Add(-idleTimeout)), s.database.DeleteExpiredStaffLinks(ctx, now))
+}
+
+// revokeAccess ends a member's sessions and cancels their links.
+func revokeAccess(ctx context.Context, tx postgres.Tx, staffID uuid.UUID) error {
+	if err := errors.Join(tx.DeleteSessionsOfStaff(ctx, staffID), tx.DeleteLinksOfStaff(ctx, staffID)); err != nil {
+		return fmt.Errorf("revoke staff access: %w", err)
 	}
 	return nil
 }

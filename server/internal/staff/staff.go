@@ -9,6 +9,7 @@ import (
 
 	"sanpoint.app/server/internal/audit"
 	"sanpoint.app/server/internal/calendar"
+	"sanpoint.app/server/internal/exchange"
 	"sanpoint.app/server/internal/mail"
 	"sanpoint.app/server/internal/postgres"
 	"sanpoint.app/server/internal/postgres/db"
@@ -21,16 +22,17 @@ type Service struct {
 	database  *postgres.Database
 	clock     calendar.Clock
 	limiter   *ratelimit.Limiter
+	exchanges *exchange.Service
 	sender    mail.Sender
 	hashKey   secret.Key
 	publicURL string
 }
 
 // NewService returns a Service whose mail links to the console at publicURL.
-func NewService(database *postgres.Database, clock calendar.Clock, limiter *ratelimit.Limiter, sender mail.Sender, hashKey secret.Key, publicURL string) *Service {
+func NewService(database *postgres.Database, clock calendar.Clock, limiter *ratelimit.Limiter, exchanges *exchange.Service, sender mail.Sender, hashKey secret.Key, publicURL string) *Service {
 	return &Service{
-		database: database, clock: clock, limiter: limiter, sender: sender, hashKey: hashKey,
-		publicURL: strings.TrimSuffix(publicURL, "/"),
+		database: database, clock: clock, limiter: limiter, exchanges: exchanges,
+		sender: sender, hashKey: hashKey, publicURL: publicURL,
 	}
 }
 
@@ -63,7 +65,7 @@ func toMember(row db.Staff) Member {
 	return member
 }
 
-// normalizeEmail folds letter case and full-width forms.
-func normalizeEmail(email string) string {
-	return strings.ToLower(strings.TrimSpace(norm.NFKC.String(email)))
+// foldText removes differences of letter case, character width and surrounding spaces.
+func foldText(text string) string {
+	return strings.ToLower(strings.TrimSpace(norm.NFKC.String(text)))
 }

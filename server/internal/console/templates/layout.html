@@ -42,7 +42,7 @@
       <div class="row no-print">{{block "actions" .}}{{end}}</div>
     </header>
     {{template "messages" .}}
-    {{block "setupReminder" .}}{{if and (not .Sidebar.IsSetupComplete) (.Can "manager")}}
+    {{block "setupReminder" .}}{{if and (not .Sidebar.Setup.IsComplete) (.Can "manager")}}
     <div class="alert warning no-print">
       {{icon "triangle-alert"}}
       <p>{{t "layout.setupIncomplete"}} <a href="/console/program">{{t "layout.continueSetup"}}</a></p>

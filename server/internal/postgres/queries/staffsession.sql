@@ -18,3 +18,9 @@ RETURNING sqlc.embed(staff);
 
 -- name: DeleteStaffSession :exec
 DELETE FROM staff_sessions WHERE token_hash = $1;
+
+-- name: DeleteSessionsOfStaff :exec
+DELETE FROM staff_sessions WHERE staff_id = $1;
+
+-- name: DeleteExpiredStaffSessions :exec
+DELETE FROM staff_sessions WHERE last_seen_at <= $1;

@@ -1,0 +1,1 @@
+.audit-filters { grid-template-columns: repeat(auto-fit, minmax(10rem, 1fr)); }
