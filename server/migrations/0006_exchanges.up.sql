@@ -48,6 +48,6 @@ CREATE INDEX gift_codes_batch_stock_idx ON gift_codes (batch_id) INCLUDE (expire
     WHERE exchange_id IS NULL AND withdrawn_at IS NULL;
 
 -- The console's participant list: by nickname prefix, newest first, and suspended only.
-CREATE INDEX profiles_nickname_search_idx ON profiles ((lower(normalize(nickname, NFKC)) COLLATE "C"), id);
-CREATE INDEX profiles_newest_idx ON profiles (created_at, id);
-CREATE INDEX profiles_suspended_idx ON profiles (created_at, id) WHERE suspended_at IS NOT NULL;
+CREATE INDEX profiles_nickname_search_idx ON profiles (municipality, (lower(normalize(nickname, NFKC)) COLLATE "C"), id);
+CREATE INDEX profiles_newest_idx ON profiles (municipality, created_at, id);
+CREATE INDEX profiles_suspended_idx ON profiles (municipality, created_at, id) WHERE suspended_at IS NOT NULL;

@@ -1,8 +1,10 @@
 package exchange
 
 import (
+	"bytes"
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -23,21 +25,35 @@ type staffAction struct {
 	account  ledger.Account
 }
 
-func (s *Service) runStaffAction(ctx context.Context, actor audit.Actor, exchangeID uuid.UUID, run func(staffAction) error) error {
+// runStaffActions calls run for each exchange, all in one transaction.
+func (s *Service) runStaffActions(ctx context.Context, actor audit.Actor, exchangeIDs []uuid.UUID, run func(staffAction) error) error {
 	now := s.clock.Now()
 	return s.database.InTx(ctx, func(tx postgres.Tx) error {
-		found, err := getAuthorized(ctx, tx.Queries, actor, exchangeID)
-		if err != nil {
-			return err
+		actions := make([]staffAction, len(exchangeIDs))
+		for index, exchangeID := range exchangeIDs {
+			found, err := getAuthorized(ctx, tx.Queries, actor, exchangeID)
+			if err != nil {
+				return err
+			}
+			if found.Exchange.ProfileID == nil {
+				return ErrAlreadyResolved
+			}
+			actions[index] = staffAction{tx: tx, actor: actor, now: now, exchange: found.Exchange}
 		}
-		if found.Exchange.ProfileID == nil {
-			return ErrAlreadyResolved
+		// All profiles are locked first and in ID order, as ledger.Lock requires.
+		slices.SortStableFunc(actions, func(a, b staffAction) int { return bytes.Compare(a.exchange.ProfileID[:], b.exchange.ProfileID[:]) })
+		for index, action := range actions {
+			var err error
+			if actions[index].account, err = ledger.Lock(ctx, tx, *action.exchange.ProfileID, now); err != nil {
+				return err
+			}
 		}
-		account, err := ledger.Lock(ctx, tx, *found.Exchange.ProfileID, now)
-		if err != nil {
-			return err
+		for _, action := range actions {
+			if err := run(action); err != nil {
+				return err
+			}
 		}
-		return run(staffAction{tx: tx, actor: actor, now: now, exchange: found.Exchange, account: account})
+		return nil
 	})
 }
 

@@ -15,7 +15,7 @@ import (
 
 // Import adds all codes of a previewed batch to the stock, or none, and returns their number.
 func (s *Service) Import(ctx context.Context, actor audit.Actor, token string) (int, error) {
-	batch, err := s.decodeBatch(actor, token)
+	batch, err := s.decodeBatch(token)
 	if err != nil {
 		return 0, err
 	}
@@ -52,10 +52,10 @@ func (s *Service) storeBatch(ctx context.Context, tx postgres.Tx, actor audit.Ac
 	})
 }
 
-// ListBatches returns a page of the batches of the actor's municipality, newest first.
-func (s *Service) ListBatches(ctx context.Context, actor audit.Actor, limit, offset int) ([]db.ListGiftCodeBatchesRow, error) {
+// ListBatches returns a page of the batches of municipality, newest first.
+func (s *Service) ListBatches(ctx context.Context, municipality string, limit, offset int) ([]db.ListGiftCodeBatchesRow, error) {
 	batches, err := s.database.ListGiftCodeBatches(ctx, db.ListGiftCodeBatchesParams{
-		Municipality: actor.Municipality, MinExpiresOn: computeMinExpiry(s.clock.Now()), RowCount: limit, RowOffset: offset,
+		Municipality: municipality, MinExpiresOn: computeMinExpiry(s.clock.Now()), RowCount: limit, RowOffset: offset,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list batches: %w", err)

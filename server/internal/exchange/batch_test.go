@@ -6,7 +6,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"sanpoint.app/server/internal/audit"
 	"sanpoint.app/server/internal/csvimport"
 	"sanpoint.app/server/internal/exchange"
 )
@@ -40,11 +39,11 @@ func TestCodeKnownSincePreviewImportsNothing(t *testing.T) {
 	assert.Equal(t, 1, f.getStock().AvailableCount)
 }
 
-func TestPreviewBelongsToItsStaffMember(t *testing.T) {
+func TestAlteredPreviewIsRefused(t *testing.T) {
 	f := setUp(t, 0)
 	token, err := f.previewFile("code\nAB12\n")
 	require.NoError(t, err)
-	_, err = f.Exchange.Import(t.Context(), f.CreateActor(audit.Manager, "A"), token)
+	_, err = f.Exchange.Import(t.Context(), f.manager, token[:len(token)-4])
 	assert.ErrorIs(t, err, exchange.ErrPreviewInvalid)
 }
 
@@ -53,7 +52,7 @@ func TestWithdrawnBatchKeepsIssuedCodes(t *testing.T) {
 	f.importCodes(3)
 	exchangeID := f.createExchange(1)
 	require.NoError(t, f.fulfil(exchangeID))
-	batches, err := f.Exchange.ListBatches(t.Context(), f.manager, 1, 0)
+	batches, err := f.Exchange.ListBatches(t.Context(), "A", 1, 0)
 	require.NoError(t, err)
 
 	require.NoError(t, f.Exchange.WithdrawBatch(t.Context(), f.manager, batches[0].GiftCodeBatch.ID))

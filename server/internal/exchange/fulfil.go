@@ -3,6 +3,8 @@ package exchange
 import (
 	"context"
 	"fmt"
+	"maps"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -16,11 +18,16 @@ import (
 
 // Fulfil issues one code per unit: typedCodes, or codes from stock when typedCodes is nil.
 func (s *Service) Fulfil(ctx context.Context, actor audit.Actor, exchangeID uuid.UUID, typedCodes []Code) error {
-	return s.runStaffAction(ctx, actor, exchangeID, func(action staffAction) error {
+	return s.FulfilAll(ctx, actor, map[uuid.UUID][]Code{exchangeID: typedCodes})
+}
+
+// FulfilAll fulfils every exchange as Fulfil does, or none.
+func (s *Service) FulfilAll(ctx context.Context, actor audit.Actor, typedCodesByExchange map[uuid.UUID][]Code) error {
+	return s.runStaffActions(ctx, actor, slices.Collect(maps.Keys(typedCodesByExchange)), func(action staffAction) error {
 		if err := action.resolve(ctx, StatusFulfilled, nil); err != nil {
 			return err
 		}
-		if err := s.issueCodes(ctx, action, action.exchange.Units, typedCodes); err != nil {
+		if err := s.issueCodes(ctx, action, action.exchange.Units, typedCodesByExchange[action.exchange.ID]); err != nil {
 			return err
 		}
 		return action.publish(ctx, "exchange.fulfil", notify.ExchangeFulfilled)
@@ -29,7 +36,7 @@ func (s *Service) Fulfil(ctx context.Context, actor audit.Actor, exchangeID uuid
 
 // ReplaceCode withdraws a faulty code and issues another in its place, as Fulfil does.
 func (s *Service) ReplaceCode(ctx context.Context, actor audit.Actor, exchangeID, codeID uuid.UUID, typedCodes []Code) error {
-	return s.runStaffAction(ctx, actor, exchangeID, func(action staffAction) error {
+	return s.runStaffActions(ctx, actor, []uuid.UUID{exchangeID}, func(action staffAction) error {
 		rowCount, err := action.tx.WithdrawIssuedCode(ctx, db.WithdrawIssuedCodeParams{ID: codeID, ExchangeID: exchangeID, Now: action.now})
 		if err != nil {
 			return fmt.Errorf("withdraw gift code %s: %w", codeID, err)
@@ -55,7 +62,7 @@ func (s *Service) issueCodes(ctx context.Context, action staffAction, codeCount 
 		return problem.InvalidField("codes", CodeCountWrong, "codes must have %d items, not %d", codeCount, len(typedCodes))
 	}
 	for index, code := range typedCodes {
-		if err := s.issueTypedCode(ctx, action, code, fmt.Sprintf("codes.%d", index)); err != nil {
+		if err := s.issueTypedCode(ctx, action, code, FormatCodeField(action.exchange.ID, index)); err != nil {
 			return err
 		}
 	}

@@ -93,7 +93,7 @@ func TestTwoStaffFulfillingAtOnceIssueEachCodeOnce(t *testing.T) {
 	}
 	results := runConcurrently(t, 40, func(index int) error { return f.fulfil(exchangeIDs[index/2]) })
 
-	assert.Equal(t, map[problem.Code]int{"": 20, problem.Conflict: 20}, results)
+	assert.Equal(t, map[problem.Code]int{"": 20, exchange.ErrAlreadyResolved.Code: 20}, results)
 	assert.Equal(t, 20, f.QueryInt("SELECT count(*) FROM (SELECT FROM gift_codes GROUP BY exchange_id HAVING count(exchange_id) = 2) AS complete"))
 }
 
@@ -109,4 +109,12 @@ func TestReplacedCodeIsGoneForGood(t *testing.T) {
 	assert.Equal(t, []string{"GIFT-0000"}, f.getCodes(exchangeID))
 	assert.ErrorIs(t, f.Exchange.ReplaceCode(t.Context(), f.manager, exchangeID, codes[0].ID, nil), exchange.ErrCodeReplaced)
 	assert.Equal(t, exchange.CodeKnown, requireFieldCode(t, f.fulfil(f.createExchange(1), "FAULTY")))
+}
+
+func TestBulkFulfilmentIsAllOrNothing(t *testing.T) {
+	f := setUp(t, 1000)
+	f.importCodes(1)
+	err := f.Exchange.FulfilAll(t.Context(), f.manager, map[uuid.UUID][]exchange.Code{f.createExchange(1): nil, f.createExchange(1): nil})
+	assert.ErrorIs(t, err, exchange.ErrOutOfStock)
+	assert.Equal(t, 2, f.getStock().WaitingUnits)
 }

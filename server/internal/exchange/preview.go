@@ -18,6 +18,9 @@ import (
 // MaxBatchNameLength is the limit of a batch's name, in characters.
 const MaxBatchNameLength = 60
 
+// previewPurpose keeps a preview token apart from every other ciphertext.
+const previewPurpose = "gift-code-preview"
+
 // Upload is a file of codes for one reward option.
 type Upload struct {
 	OptionID  string
@@ -36,8 +39,7 @@ type Batch struct {
 }
 
 // PreviewImport validates upload and stores nothing. The token is the encrypted
-// batch, which only the same staff member can pass to Import. A fault in the
-// file is a csvimport.Errors.
+// batch, to pass to Import. A fault in the file is a csvimport.Errors.
 func (s *Service) PreviewImport(ctx context.Context, actor audit.Actor, upload Upload) (batch Batch, token string, err error) {
 	batch.Option, err = s.database.GetExchangeOption(ctx, upload.OptionID)
 	if postgres.IsNoRows(err) {
@@ -70,15 +72,15 @@ func (s *Service) PreviewImport(ctx context.Context, actor audit.Actor, upload U
 	if err != nil {
 		return Batch{}, "", fmt.Errorf("encode batch: %w", err)
 	}
-	return batch, base64.RawURLEncoding.EncodeToString(s.keyring.Encrypt(encoded, actor.StaffID[:])), nil
+	return batch, base64.RawURLEncoding.EncodeToString(s.keyring.Encrypt(encoded, []byte(previewPurpose))), nil
 }
 
-func (s *Service) decodeBatch(actor audit.Actor, token string) (batch Batch, err error) {
+func (s *Service) decodeBatch(token string) (batch Batch, err error) {
 	ciphertext, err := base64.RawURLEncoding.DecodeString(token)
 	if err != nil {
 		return Batch{}, ErrPreviewInvalid
 	}
-	encoded, err := s.keyring.Decrypt(ciphertext, actor.StaffID[:])
+	encoded, err := s.keyring.Decrypt(ciphertext, []byte(previewPurpose))
 	if err != nil {
 		return Batch{}, ErrPreviewInvalid
 	}

@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"math/rand/v2"
+	"slices"
 	"testing"
 	"time"
 
@@ -38,6 +39,8 @@ var ledgerInvariants = map[string]string{
 			SELECT coalesce(sum(amount), 0) FROM point_entries WHERE kind = 'steps' AND profile_id = day.profile_id AND occurred_on = day.date)`,
 }
 
+var expectedRefusals = []problem.Code{problem.NotEnoughPoints, exchange.ErrAlreadyResolved.Code, exchange.ErrOutOfStock.Code}
+
 func TestRandomConcurrentOperationsKeepLedgerInvariants(t *testing.T) {
 	t.Parallel()
 	const workerCount, operationCount = 6, 80
@@ -51,7 +54,7 @@ func TestRandomConcurrentOperationsKeepLedgerInvariants(t *testing.T) {
 				random := rand.New(rand.NewPCG(seed, uint64(workerIndex)))
 				for range operationCount {
 					err := f.runRandomOperation(t.Context(), random, residents[random.IntN(len(residents))])
-					if code := problem.CodeOf(err); err != nil && code != problem.NotEnoughPoints && code != problem.Conflict {
+					if err != nil && !slices.Contains(expectedRefusals, problem.CodeOf(err)) {
 						return err
 					}
 				}

@@ -1,6 +1,7 @@
 package exchange
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 
@@ -11,9 +12,11 @@ import (
 // QueueRow is an exchange with its resident, whose fields are nil after account deletion.
 type QueueRow = db.ListWaitingExchangesRow
 
-// QueueFilter selects a page of the exchanges of the actor's municipality.
+// QueueFilter selects a page of the exchanges of one municipality.
 type QueueFilter struct {
-	Status string
+	// Municipality defaults to the actor's, which is both for an admin.
+	Municipality string
+	Status       string
 	// OptionID is "" for every option.
 	OptionID string
 	// ParticipantNumber, when set, selects all of one resident's exchanges instead.
@@ -33,18 +36,22 @@ func (s *Service) CountWaiting(ctx context.Context, municipality string) (db.Cou
 
 // ListQueue returns requested exchanges oldest first, and any others newest first.
 func (s *Service) ListQueue(ctx context.Context, actor audit.Actor, filter QueueFilter) ([]QueueRow, error) {
+	municipality := cmp.Or(filter.Municipality, actor.Municipality)
+	if err := actor.Authorize(municipality); err != nil {
+		return nil, err
+	}
 	switch {
 	case filter.ParticipantNumber != "":
 		return toQueueRows(s.database.ListExchangesByParticipantNumber(ctx, db.ListExchangesByParticipantNumberParams{
-			Municipality: actor.Municipality, ParticipantNumber: filter.ParticipantNumber, RowCount: filter.Limit, RowOffset: filter.Offset,
+			Municipality: municipality, ParticipantNumber: filter.ParticipantNumber, RowCount: filter.Limit, RowOffset: filter.Offset,
 		}))
 	case filter.Status == StatusRequested:
 		return toQueueRows(s.database.ListWaitingExchanges(ctx, db.ListWaitingExchangesParams{
-			Municipality: actor.Municipality, OptionID: filter.OptionID, RowCount: filter.Limit, RowOffset: filter.Offset,
+			Municipality: municipality, OptionID: filter.OptionID, RowCount: filter.Limit, RowOffset: filter.Offset,
 		}))
 	default:
 		return toQueueRows(s.database.ListResolvedExchanges(ctx, db.ListResolvedExchangesParams{
-			Municipality: actor.Municipality, Status: filter.Status, OptionID: filter.OptionID, RowCount: filter.Limit, RowOffset: filter.Offset,
+			Municipality: municipality, Status: filter.Status, OptionID: filter.OptionID, RowCount: filter.Limit, RowOffset: filter.Offset,
 		}))
 	}
 }

@@ -24,7 +24,7 @@ type Rejection struct {
 
 // Reject returns the exchange's points to the fiscal year in which they were spent.
 func (s *Service) Reject(ctx context.Context, actor audit.Actor, exchangeID uuid.UUID, rejection Rejection) error {
-	return s.runStaffAction(ctx, actor, exchangeID, func(action staffAction) error {
+	return s.runStaffActions(ctx, actor, []uuid.UUID{exchangeID}, func(action staffAction) error {
 		var invalid problem.FieldErrors
 		reason := invalid.RequireText("reason", rejection.Reason, MaxReasonLength)
 		if err := invalid.Err(); err != nil {

@@ -54,7 +54,7 @@ func TestFulfilRacingRejectGivesCodeOrRefund(t *testing.T) {
 			}
 			return f.reject(exchangeID)
 		})
-		require.Equal(t, map[problem.Code]int{"": 1, problem.Conflict: 1}, results)
+		require.Equal(t, map[problem.Code]int{"": 1, exchange.ErrAlreadyResolved.Code: 1}, results)
 		codeCount := f.QueryInt("SELECT count(*) FROM gift_codes WHERE exchange_id = $1", exchangeID)
 		require.Equal(t, 500, codeCount*500+f.GetBalance(f.profileID)-balanceBefore)
 	}

@@ -38,6 +38,15 @@ func (s *Service) Get(ctx context.Context, actor audit.Actor, profileID uuid.UUI
 	return profile, actor.Authorize(profile.Municipality)
 }
 
+// ListDistricts returns the districts of both municipalities, including retired ones.
+func (s *Service) ListDistricts(ctx context.Context) ([]db.District, error) {
+	districts, err := s.database.ListParticipantDistricts(ctx)
+	if err != nil {
+		return nil, fmt.Errorf("list districts: %w", err)
+	}
+	return districts, nil
+}
+
 // ListEntries returns a page of the ledger of a profile from Get, newest first.
 func (s *Service) ListEntries(ctx context.Context, profile db.Profile, limit, offset int) ([]db.ListParticipantEntriesRow, error) {
 	entries, err := s.database.ListParticipantEntries(ctx, db.ListParticipantEntriesParams{ProfileID: profile.ID, RowCount: limit, RowOffset: offset})

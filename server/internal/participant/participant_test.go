@@ -21,7 +21,7 @@ func setUp(t *testing.T) (*testkit.Fixture, audit.Actor, db.Profile) {
 }
 
 func searchIDs(t *testing.T, fixture *testkit.Fixture, actor audit.Actor, search participant.Search) (profileIDs []uuid.UUID) {
-	search.Limit = 10
+	search.Municipality, search.Limit = actor.Municipality, 10
 	profiles, err := fixture.Participant.Search(t.Context(), actor, search)
 	require.NoError(t, err)
 	for _, profile := range profiles {

@@ -13,8 +13,9 @@ import (
 	"sanpoint.app/server/internal/profile"
 )
 
-// Search selects a page of the participants of the actor's municipality.
+// Search selects a page of the participants of one municipality.
 type Search struct {
+	Municipality string
 	// Query is a participant number or the start of a nickname. Without one, the newest come first.
 	Query string
 	// IsSuspendedOnly applies when Query is empty.
@@ -24,8 +25,11 @@ type Search struct {
 
 // Search returns the matching participants. Each form of search reads one index in order.
 func (s *Service) Search(ctx context.Context, actor audit.Actor, search Search) (profiles []db.Profile, err error) {
+	if err := actor.Authorize(search.Municipality); err != nil {
+		return nil, err
+	}
 	query := norm.NFKC.String(strings.TrimSpace(search.Query))
-	page := db.ListNewestParticipantsParams{Municipality: actor.Municipality, RowCount: search.Limit, RowOffset: search.Offset}
+	page := db.ListNewestParticipantsParams{Municipality: search.Municipality, RowCount: search.Limit, RowOffset: search.Offset}
 	switch number, isNumber := profile.ParseParticipantNumber(query); {
 	case isNumber:
 		profiles, err = s.findByNumber(ctx, actor, number)

@@ -1,12 +1,12 @@
 -- name: ListNewestParticipants :many
 SELECT * FROM profiles
-WHERE @municipality::text IN ('', municipality)
+WHERE municipality = @municipality
 ORDER BY created_at DESC, id DESC
 LIMIT @row_count::integer OFFSET @row_offset::integer;
 
 -- name: ListSuspendedParticipants :many
 SELECT * FROM profiles
-WHERE suspended_at IS NOT NULL AND @municipality::text IN ('', municipality)
+WHERE suspended_at IS NOT NULL AND municipality = @municipality
 ORDER BY created_at DESC, id DESC
 LIMIT @row_count::integer OFFSET @row_offset::integer;
 
@@ -15,9 +15,12 @@ LIMIT @row_count::integer OFFSET @row_offset::integer;
 SELECT * FROM profiles
 WHERE lower(normalize(nickname, NFKC)) COLLATE "C" >= lower(@prefix::text)
     AND lower(normalize(nickname, NFKC)) COLLATE "C" < lower(@prefix::text) || chr(1114111)
-    AND @municipality::text IN ('', municipality)
+    AND municipality = @municipality
 ORDER BY lower(normalize(nickname, NFKC)) COLLATE "C", id
 LIMIT @row_count::integer OFFSET @row_offset::integer;
+
+-- name: ListParticipantDistricts :many
+SELECT * FROM districts ORDER BY position, id;
 
 -- name: ListParticipantEntries :many
 SELECT id, occurred_on, fiscal_year, kind, amount, status, note, ref_id FROM point_entries
