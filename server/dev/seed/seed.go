@@ -45,6 +45,7 @@ func LoadDemo(ctx context.Context, services *services.Services, clock *standin.C
 		d.loadActivity,
 		d.loadEvents,
 		d.loadCheckups,
+		d.loadExchanges,
 		d.loadHealthRecords,
 		d.loadWalks,
 		d.loadNotices,

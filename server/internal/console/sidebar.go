@@ -23,7 +23,7 @@ type navigationItem struct {
 func (c *console) listNavigationItems() []navigationItem {
 	return []navigationItem{
 		{Path: "/console", LabelID: "nav.overview", Icon: "layout-dashboard", role: audit.Operator},
-		{Path: "/console/exchanges", LabelID: "nav.exchanges", Icon: "gift", role: audit.Operator},
+		{Path: "/console/exchanges", LabelID: "nav.exchanges", Icon: "gift", role: audit.Operator, countBadge: c.countWaitingExchanges},
 		{Path: "/console/gift-codes", LabelID: "nav.giftCodes", Icon: "ticket", role: audit.Operator},
 		{Path: "/console/checkups", LabelID: "nav.checkups", Icon: "stethoscope", role: audit.Operator, countBadge: c.countPendingCheckups},
 		{Path: "/console/events", LabelID: "nav.events", Icon: "calendar-check", role: audit.Operator},
