@@ -110,7 +110,9 @@ func (s *Service) readRow(ctx context.Context, municipality string, row csvimpor
 		return Candidate{}, faults
 	}
 
-	candidate, err := s.validate(ctx, municipality, Input{ParticipantNumber: row.Cells[numberColumn], Kind: kind, TakenOn: takenOn})
+	// A spreadsheet's number format may add thousands separators.
+	participantNumber := strings.ReplaceAll(row.Cells[numberColumn], ",", "")
+	candidate, err := s.validate(ctx, municipality, Input{ParticipantNumber: participantNumber, Kind: kind, TakenOn: takenOn})
 	if invalid, ok := errors.AsType[*problem.Error](err); ok {
 		field := invalid.Fields[0]
 		faults.Add(row, columnByField[field.Field], csvimport.Cause(field.Code))

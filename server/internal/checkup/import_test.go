@@ -58,6 +58,8 @@ func TestSpreadsheetFilesReadLikeTheCleanFile(t *testing.T) {
 		"BOM and CRLF":          "\ufeffParticipant Number,Kind,Date\r\n12345674,Checkup,2027/1/5\r\n12345674,Body composition,2027/1/6\r\n",
 		"title and blank rows":  "January checkups;;\n;;\ndate;kind;participant_number\n2027-01-05;checkup;1234-5674\n;;\n2027-01-06;body_comp; 1234 5674 \n",
 		"Japanese full-width":   "参加者番号\t氏名\t種別\t受診日\n１２３４５６７４\t山田\t特定健診\t２０２７年１月５日\n12345674\t山田\t体組成測定\t20270106\n",
+		"Japanese era dates":    header + "12345674,checkup,R9.1.5\n12345674,body_comp,令和9年1月6日\n",
+		"thousands separators":  header + "\"12,345,674\",checkup,2027-01-05\n12345674,body_comp,2027-01-06\n",
 		"dates with a midnight": header + "12345674,checkup,2027/1/5 0:00\n12345674,body_comp,2027-01-06 00:00:00\n",
 	} {
 		assert.Equal(t, cleanFile, s.previewAsCSV(checkup.File{Content: strings.NewReader(content)}), name)
