@@ -1,39 +1,36 @@
--- The ranking snapshot. One transaction rebuilds all four tables.
+-- The ranking snapshot. One transaction rewrites all four tables. Values are
+-- packed into arrays, because writing a row per resident takes longer than
+-- summing their steps. The profile IDs therefore have no foreign key: a read
+-- looks them up in profiles, and the ID of a deleted profile, which refers to
+-- nothing, is gone after the next rebuild.
 
 CREATE TABLE ranking_snapshot (
     is_singleton boolean PRIMARY KEY DEFAULT true CHECK (is_singleton),
     taken_at     timestamptz NOT NULL
 );
 
--- A rebuild writes only the rows that changed. The free space keeps those
--- updates heap-only.
+-- Every resident's totals in profile ID order, split into chunks.
 CREATE TABLE ranking_totals (
-    profile_id   uuid PRIMARY KEY REFERENCES profiles ON DELETE CASCADE,
-    today_steps  integer NOT NULL,
-    week_steps   integer NOT NULL,
-    month_steps  integer NOT NULL,
-    age_band     integer NOT NULL,
-    gender       text NOT NULL,
-    municipality text NOT NULL,
-    district_id  text NOT NULL
-) WITH (fillfactor = 50);
+    max_profile_id uuid PRIMARY KEY,
+    profile_ids    uuid[] NOT NULL,
+    today_steps    integer[] NOT NULL,
+    week_steps     integer[] NOT NULL,
+    month_steps    integer[] NOT NULL
+);
 
--- One list, such as period 'week' and group_key 'age_band:60'.
+-- The top of one group, such as period 'week' and group_key 'age_band:60', best first.
 CREATE TABLE ranking_groups (
     period            text NOT NULL,
     group_key         text NOT NULL,
     participant_count integer NOT NULL,
-    -- Best first. A read looks each ID up in profiles, so a deletion, a
-    -- suspension or a new nickname needs no write here. The ID of a deleted
-    -- profile refers to nothing and is gone after the next rebuild.
     leader_ids        uuid[] NOT NULL,
     leader_steps      integer[] NOT NULL,
     PRIMARY KEY (period, group_key)
-);
+) WITH (toast_tuple_target = 4096);
 
--- Every total of a group in descending order, split into chunks. A rank is the
+-- Every total of one group in descending order, split into chunks. A rank is the
 -- position of the first occurrence of a total, so it takes one index lookup.
-CREATE TABLE ranking_chunks (
+CREATE TABLE ranking_positions (
     period         text NOT NULL,
     group_key      text NOT NULL,
     first_position integer NOT NULL,
@@ -41,4 +38,4 @@ CREATE TABLE ranking_chunks (
     steps          integer[] NOT NULL
 );
 
-CREATE UNIQUE INDEX ranking_chunks_lookup_idx ON ranking_chunks (period, group_key, min_steps DESC, first_position);
+CREATE UNIQUE INDEX ranking_positions_lookup_idx ON ranking_positions (period, group_key, min_steps DESC, first_position);

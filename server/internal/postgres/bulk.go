@@ -2,11 +2,7 @@ package postgres
 
 import (
 	"context"
-	"errors"
 	"fmt"
-
-	"github.com/jackc/pgerrcode"
-	"github.com/jackc/pgx/v5/pgconn"
 )
 
 // InBulkTx is InTx for a job that aggregates all residents. While another
@@ -25,10 +21,4 @@ func (d *Database) InBulkTx(ctx context.Context, jobName string, run func(tx Tx)
 		}
 		return run(tx)
 	})
-}
-
-// IsForeignKeyViolation reports whether err is a write that refers to a missing row.
-func IsForeignKeyViolation(err error) bool {
-	pgError, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && pgError.Code == pgerrcode.ForeignKeyViolation
 }

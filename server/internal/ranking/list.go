@@ -25,8 +25,13 @@ func (l storedList) getOwnRow(nickname string) *Row {
 	return &Row{Rank: l.OwnRank - l.countRemovedAbove(l.OwnSteps), Nickname: nickname, Steps: l.OwnSteps, IsOwn: true}
 }
 
-func (l storedList) getOwnAttributes() attributes {
-	return attributes{ageBand: l.OwnAgeBand, gender: l.OwnGender, municipality: l.OwnMunicipality, districtID: l.OwnDistrictID}
+// hasOwnRow is false for a resident who joined the group after the snapshot and
+// would be missing from its leaders.
+func (l storedList) hasOwnRow() bool {
+	if l.OwnLeaderPosition > 0 {
+		return true
+	}
+	return l.OwnRank > 0 && l.ParticipantCount > len(l.LeaderSteps) && l.OwnSteps <= l.LeaderSteps[len(l.LeaderSteps)-1]
 }
 
 func (l storedList) countRemovedAbove(steps int) int {

@@ -48,7 +48,10 @@ type Ranking struct {
 func (s *Service) Get(ctx context.Context, resident db.Profile, scope Scope, period Period) (Ranking, error) {
 	now := s.clock.Now()
 	periodStart := period.getStart(now)
-	current := getAttributes(resident, now)
+	current := attributes{
+		ageBand: computeAgeBand(resident.BirthYear, now), gender: resident.Gender,
+		municipality: resident.Municipality, districtID: resident.DistrictID,
+	}
 	groupKey := current.getGroupKey(scope)
 	ranking := Ranking{PeriodStart: calendar.Date(periodStart), AgeBand: current.ageBand}
 
@@ -62,7 +65,7 @@ func (s *Service) Get(ctx context.Context, resident db.Profile, scope Scope, per
 		ranking.UpdatedAt = &stored.TakenAt
 		ranking.ParticipantCount = list.ParticipantCount - list.countRemovedAbove(0)
 		ranking.Rows = list.listRows()
-		if resident.SuspendedAt == nil && list.OwnRank > 0 && list.getOwnAttributes().getGroupKey(scope) == groupKey {
+		if resident.SuspendedAt == nil && list.hasOwnRow() {
 			ranking.Own = list.getOwnRow(resident.Nickname)
 			return ranking, nil
 		}

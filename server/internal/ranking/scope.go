@@ -3,8 +3,6 @@ package ranking
 import (
 	"strconv"
 	"time"
-
-	"sanpoint.app/server/internal/postgres/db"
 )
 
 // Scope is the attribute by which residents are grouped.
@@ -29,13 +27,8 @@ type attributes struct {
 	districtID   string
 }
 
-func getAttributes(resident db.Profile, now time.Time) attributes {
-	return attributes{
-		ageBand:      (now.Year() - resident.BirthYear) / 10 * 10,
-		gender:       resident.Gender,
-		municipality: resident.Municipality,
-		districtID:   resident.DistrictID,
-	}
+func computeAgeBand(birthYear int, now time.Time) int {
+	return (now.Year() - birthYear) / 10 * 10
 }
 
 // getGroupKey returns the key of the group in scope, or "" when the attributes belong to none.
