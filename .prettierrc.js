@@ -1,5 +1,5 @@
 module.exports = {
   arrowParens: 'avoid',
+  printWidth: 100,
   singleQuote: true,
-  trailingComma: 'all',
 };

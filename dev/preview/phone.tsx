@@ -1,0 +1,36 @@
+// The preview's entry point: the app with stand-ins for everything that needs a phone.
+import '../../global.css';
+import './phone.css';
+
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../../src/App';
+import { createServices } from '../../src/lib/createServices';
+import { createStandInDevice } from '../standIns/device';
+import { createPhone } from '../standIns/phone';
+import { createObjectStorage } from '../standIns/storage';
+import { createStandInViews } from '../standIns/views';
+
+const serverUrl = new URLSearchParams(location.search).get('server') ?? 'http://127.0.0.1:8080';
+
+const phone = createPhone({
+  languageTag: navigator.language,
+  ...JSON.parse(localStorage.phone ?? '{}'),
+  isForeground: true,
+});
+phone.subscribe(state => localStorage.setItem('phone', JSON.stringify(state)));
+
+const services = createServices(
+  createStandInDevice(phone, createObjectStorage(localStorage), serverUrl),
+);
+window.preview = { phone, services };
+
+function applyLanguage() {
+  document.documentElement.lang = services.i18n.language;
+}
+applyLanguage();
+services.i18n.on('languageChanged', applyLanguage);
+
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <App services={services} views={createStandInViews()} />,
+);

@@ -1,0 +1,20 @@
+import tailwindcss from 'tailwindcss';
+import { defineConfig } from 'vite';
+import { rnw } from 'vite-plugin-rnw';
+
+export default defineConfig({
+  root: import.meta.dirname,
+  cacheDir: '../../build/vite-cache',
+  plugins: [
+    rnw({ jsxImportSource: 'nativewind', babel: { plugins: ['react-native-worklets/plugin'] } }),
+  ],
+  css: { postcss: { plugins: [tailwindcss()] } },
+  server: { port: 5173, strictPort: true },
+  build: {
+    outDir: '../../build/preview',
+    emptyOutDir: true,
+    minify: false,
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: { input: ['dev/preview/index.html', 'dev/preview/phone.html'] },
+  },
+});

@@ -1,0 +1,45 @@
+import type { Device } from '../../src/native/device';
+import { createScopedStorage } from '../../src/lib/scopedStorage';
+import type { KeyValueStorage } from '../../src/native/storage';
+import { createFakeHealthStore } from './healthStore';
+import { createFakePermissions } from './permissions';
+import { createPhoneFlag, watchPhone, type Phone } from './phone';
+
+/** disk holds both kinds of storage, under the prefixes "app/" and "secure/". */
+export function createStandInDevice(
+  phone: Phone,
+  disk: KeyValueStorage,
+  serverUrl: string,
+): Device {
+  const secureStorage = createScopedStorage(disk, 'secure/');
+  return {
+    platform: 'android',
+    appVersion: 'development',
+    serverUrl,
+    isTablet: phone.getState().isTablet,
+    getLanguageTag: () => phone.getState().languageTag,
+    now: () => Date.now() + phone.getState().clockOffsetMs,
+
+    isOnline: createPhoneFlag(phone, 'isOnline'),
+    isForeground: createPhoneFlag(phone, 'isForeground'),
+    isLowPower: createPhoneFlag(phone, 'isLowPower'),
+
+    storage: createScopedStorage(disk, 'app/'),
+    secureStorage: {
+      ...secureStorage,
+      getItem: key =>
+        phone.getState().isSecureStorageReadable
+          ? secureStorage.getItem(key)
+          : Promise.reject(new Error('secure storage is unreadable')),
+    },
+    permissions: createFakePermissions(phone),
+    healthStore: createFakeHealthStore(phone),
+    pedometer: {
+      subscribe(listener) {
+        listener(phone.getState().pedometer);
+        return watchPhone(phone, 'pedometer', listener);
+      },
+    },
+    copyText: clipboardText => phone.setState({ clipboardText }),
+  };
+}

@@ -1,0 +1,88 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { PermissionName } from '../../src/lib/permissions';
+import type { DeviceFlag } from '../../src/native/device';
+import type { PedometerReading } from '../../src/native/pedometer';
+import type { PermissionStatus } from '../../src/native/permissions';
+
+/** The simulated phone that the stand-ins read. The preview's panel and the tests change it. */
+export interface PhoneState {
+  languageTag: string;
+  isTablet: boolean;
+  isOnline: boolean;
+  isForeground: boolean;
+  isLowPower: boolean;
+  /** Added to the real time. */
+  clockOffsetMs: number;
+  /** A permission that is not listed has not been asked. */
+  permissions: Partial<Record<PermissionName, PermissionStatus>>;
+  /** How the next permission prompt is answered. */
+  promptAnswer: 'granted' | 'denied';
+  isLocationPrecise: boolean;
+  settingsOpenCount: number;
+  healthSamples: { time: string; steps: number; distanceM?: number }[];
+  isHealthStoreReadable: boolean;
+  isSecureStorageReadable: boolean;
+  pedometer: PedometerReading;
+  clipboardText: string;
+}
+
+export type Phone = StoreApi<PhoneState>;
+
+export const allPermissionsGranted: PhoneState['permissions'] = {
+  health: 'granted',
+  motion: 'granted',
+  location: 'granted',
+  backgroundLocation: 'granted',
+  notifications: 'granted',
+  camera: 'granted',
+};
+
+export function createPhone(overrides: Partial<PhoneState> = {}): Phone {
+  return createStore<PhoneState>(() => ({
+    languageTag: 'en',
+    isTablet: false,
+    isOnline: true,
+    isForeground: true,
+    isLowPower: false,
+    clockOffsetMs: 0,
+    permissions: {},
+    promptAnswer: 'granted',
+    isLocationPrecise: true,
+    settingsOpenCount: 0,
+    healthSamples: [],
+    isHealthStoreReadable: true,
+    isSecureStorageReadable: true,
+    pedometer: { totalSteps: 0, counterId: 'boot-1' },
+    clipboardText: '',
+    ...overrides,
+  }));
+}
+
+export function watchPhone<Key extends keyof PhoneState>(
+  phone: Phone,
+  key: Key,
+  listener: (value: PhoneState[Key]) => void,
+): () => void {
+  return phone.subscribe((current, previous) => {
+    if (current[key] !== previous[key]) {
+      listener(current[key]);
+    }
+  });
+}
+
+export function createPhoneFlag(
+  phone: Phone,
+  key: 'isOnline' | 'isForeground' | 'isLowPower',
+): DeviceFlag {
+  return {
+    get: () => phone.getState()[key],
+    subscribe: listener => watchPhone(phone, key, listener),
+  };
+}
+
+export function addPedometerSteps(phone: Phone, steps: number): void {
+  phone.setState(({ pedometer }) => ({
+    pedometer: { ...pedometer, totalSteps: pedometer.totalSteps + steps },
+  }));
+}

@@ -1,0 +1,24 @@
+import { configure, render, screen, userEvent } from '@testing-library/react-native';
+
+import { App } from '../../src/App';
+import { createStandInViews } from '../standIns/views';
+import type { TestPhone } from './testPhone';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+const initialMetrics = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+/** Renders the whole app, so that a test reaches a screen the way a resident does. */
+export function renderApp({ services }: TestPhone): void {
+  render(<App services={services} views={createStandInViews()} initialMetrics={initialMetrics} />);
+}
+
+export async function press(
+  name: string | RegExp,
+  role: 'button' | 'tab' | 'radio' | 'checkbox' = 'button',
+): Promise<void> {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}

@@ -1,0 +1,40 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { listActivity } from '../api/activity';
+import { queryRoots } from '../lib/query/roots';
+import { mergeActivity } from '../models/activity';
+import { useToday } from './clock';
+import { useProfile } from './profileQueries';
+import { useAccount } from './services';
+
+const activityKeys = {
+  range: (from: string, to: string) => [...queryRoots.activity, from, to] as const,
+};
+
+/** The days of an inclusive range: the larger of the server's and this phone's count for each. */
+export function useDailyActivity(from: string, to: string) {
+  const { api, stepSync, pedometerCounter } = useAccount();
+  const profile = useProfile();
+  const today = useToday();
+  const query = useQuery({
+    queryKey: activityKeys.range(from, to),
+    queryFn: () => listActivity(api, from, to),
+  });
+  const queuedCounts = useStore(stepSync.log, log => log.queuedCounts);
+  const liveSteps = useStore(pedometerCounter.tally, tally => tally.stepsByDate[today] ?? 0);
+
+  const days = useMemo(() => {
+    const phoneCounts = [
+      ...queuedCounts,
+      { date: today, steps: liveSteps, source: 'pedometer' as const },
+    ];
+    const countsInRange = phoneCounts.filter(
+      ({ date, steps }) => steps > 0 && date >= from && date <= to,
+    );
+    return mergeActivity(query.data?.days ?? [], countsInRange, profile);
+  }, [query.data, queuedCounts, liveSteps, today, from, to, profile]);
+
+  return { query, days };
+}

@@ -1,0 +1,33 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import { getPoints, listPointHistory } from '../api/points';
+import { queryRoots } from '../lib/query/roots';
+import { advanceSummary } from '../models/points';
+import { useToday } from './clock';
+import { useAccount } from './services';
+
+const pointKeys = {
+  summary: [...queryRoots.points, 'summary'] as const,
+  history: (fiscalYear: number) => [...queryRoots.points, 'history', fiscalYear] as const,
+};
+
+export function usePointsQuery() {
+  const { api } = useAccount();
+  const today = useToday();
+  return useQuery({
+    queryKey: pointKeys.summary,
+    queryFn: () => getPoints(api),
+    select: summary => advanceSummary(summary, today),
+  });
+}
+
+export function usePointHistoryQuery(fiscalYear: number) {
+  const { api } = useAccount();
+  return useInfiniteQuery({
+    queryKey: pointKeys.history(fiscalYear),
+    queryFn: ({ pageParam }) => listPointHistory(api, fiscalYear, pageParam ?? undefined),
+    initialPageParam: null as string | null,
+    getNextPageParam: page => page.nextBefore,
+    select: history => history.pages.flatMap(page => page.lines),
+  });
+}

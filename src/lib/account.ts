@@ -1,0 +1,91 @@
+import type { ApiClient } from '../api/client';
+import type { Schemas } from '../api/types';
+import type { Device } from '../native/device';
+import { createOutbox } from './outbox/outbox';
+import { planWrite, type OutboxWrite } from './outbox/writes';
+import type { PermissionService } from './permissions';
+import type { ProgramClock } from './programClock';
+import { createQueryClient } from './query/client';
+import { createQueryPersistence } from './query/persistence';
+import { createProfileQuery } from './query/profileQuery';
+import { createProfileStorage } from './scopedStorage';
+import { startAutoSync } from './steps/autoSync';
+import { createPedometerCounter } from './steps/pedometerCounter';
+import { createStepSync } from './steps/stepSync';
+
+export interface AccountOptions {
+  profileId: string;
+  /** Signed in as profileId for its whole life. */
+  api: ApiClient;
+  device: Device;
+  clock: ProgramClock;
+  permissions: PermissionService;
+}
+
+export type Account = ReturnType<typeof createAccount>;
+
+/** The services of one signed-in resident. Nothing in them is shared with another account. */
+export function createAccount({ profileId, api, device, clock, permissions }: AccountOptions) {
+  const storage = createProfileStorage(device.storage, profileId);
+  const queryClient = createQueryClient();
+  const queryPersistence = createQueryPersistence(queryClient, storage);
+  const getProfile = () => queryClient.ensureQueryData(createProfileQuery(api));
+  const outbox = createOutbox({ api, storage, onSent: handleSentWrite });
+  const pedometerCounter = createPedometerCounter(device.pedometer, clock, storage);
+  const stepSync = createStepSync({
+    healthStore: device.healthStore,
+    pedometerCounter,
+    permissions,
+    clock,
+    storage,
+    outbox,
+    getRegistrationDate: async () => (await getProfile()).registeredOn,
+  });
+  let stopFunctions: (() => void)[] = [];
+
+  async function handleSentWrite(write: OutboxWrite, response: unknown): Promise<void> {
+    if (write.kind === 'uploadActivity') {
+      await stepSync.requeueFutureDays(response as Schemas['ActivityUploadResult']);
+    }
+    await Promise.all(
+      planWrite(write).staleQueries.map(queryKey => queryClient.invalidateQueries({ queryKey })),
+    );
+  }
+
+  /** Reads recent steps and sends everything that waits. It never rejects: the next run tries again. */
+  async function synchronize(): Promise<void> {
+    await Promise.allSettled([stepSync.sync()]);
+    await outbox.flush();
+  }
+
+  return {
+    profileId,
+    api,
+    storage,
+    queryClient,
+    outbox,
+    pedometerCounter,
+    stepSync,
+    getProfile,
+    synchronize,
+
+    async load() {
+      await Promise.all([
+        queryPersistence.restore(),
+        outbox.load(),
+        pedometerCounter.tally.load(),
+        stepSync.log.load(),
+      ]);
+    },
+    start() {
+      stopFunctions = [
+        outbox.stop,
+        queryPersistence.startSaving(),
+        startAutoSync({ device, permissions, pedometerCounter, synchronize }),
+      ];
+    },
+    stop() {
+      stopFunctions.forEach(stop => stop());
+    },
+  };
+}

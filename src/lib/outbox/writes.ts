@@ -1,0 +1,28 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+import { uploadActivity } from '../../api/activity';
+import type { ApiClient } from '../../api/client';
+import type { Schemas } from '../../api/types';
+import { queryRoots } from '../query/roots';
+
+/** A change that is stored on the phone until the server has it. This is a stored format. */
+export type OutboxWrite = { kind: 'uploadActivity'; days: Schemas['StepCount'][] };
+
+export interface WritePlan {
+  /** Writes with the same recordKey are sent in order. */
+  recordKey: string;
+  /** The queries that are out of date once the write is sent. */
+  staleQueries: QueryKey[];
+  send(api: ApiClient): Promise<unknown>;
+}
+
+export function planWrite(write: OutboxWrite): WritePlan {
+  switch (write.kind) {
+    case 'uploadActivity':
+      return {
+        recordKey: 'activity',
+        staleQueries: [queryRoots.activity],
+        send: api => uploadActivity(api, write.days),
+      };
+  }
+}

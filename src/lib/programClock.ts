@@ -1,0 +1,40 @@
+import { toDate } from '../models/dates';
+import type { Device } from '../native/device';
+import { createStoredValue } from '../stores/storedValue';
+
+// The header has whole seconds and arrives late, so a smaller difference is noise.
+const skewToleranceMs = 5000;
+const tokyoOffsetMinutes = 540;
+
+export type ProgramClock = ReturnType<typeof createProgramClock>;
+
+/** The server's time and the program time zone, as last reported. It keeps running offline. */
+export function createProgramClock(device: Pick<Device, 'now' | 'storage'>) {
+  const store = createStoredValue(device.storage, 'clock', {
+    skewMs: 0,
+    utcOffsetMinutes: tokyoOffsetMinutes,
+  });
+  const now = () => device.now() + store.getState().skewMs;
+  const getUtcOffsetMinutes = () => store.getState().utcOffsetMinutes;
+
+  return {
+    load: store.load,
+    subscribe: store.subscribe,
+    now,
+    getUtcOffsetMinutes,
+    getToday: () => toDate(now(), getUtcOffsetMinutes()),
+
+    /** serverTime is RFC 3339 with the program zone's offset. */
+    synchronize(serverTime: string) {
+      const serverMs = Date.parse(serverTime);
+      const wallClockMs = Date.parse(`${serverTime.slice(0, 'YYYY-MM-DDTHH:mm:ss'.length)}Z`);
+      const utcOffsetMinutes = Math.round((wallClockMs - serverMs) / 60_000);
+      if (
+        Math.abs(serverMs - now()) > skewToleranceMs ||
+        utcOffsetMinutes !== getUtcOffsetMinutes()
+      ) {
+        void store.update({ skewMs: serverMs - device.now(), utcOffsetMinutes });
+      }
+    },
+  };
+}

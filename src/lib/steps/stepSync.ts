@@ -1,0 +1,140 @@
+import type { Schemas } from '../../api/types';
+import { keepLargerCounts } from '../../models/activity';
+import {
+  addDays,
+  getDayStartMs,
+  getEarlierDate,
+  getLaterDate,
+  listDates,
+  msPerDay,
+} from '../../models/dates';
+import type { HealthStore } from '../../native/healthStore';
+import type { KeyValueStorage } from '../../native/storage';
+import { createStoredValue } from '../../stores/storedValue';
+import { coalesceRuns } from '../coalesce';
+import type { Outbox } from '../outbox/outbox';
+import { isAllowed, type PermissionService } from '../permissions';
+import type { ProgramClock } from '../programClock';
+import { enqueueActivity } from './activityQueue';
+import type { PedometerCounter } from './pedometerCounter';
+
+type StepCount = Schemas['StepCount'];
+
+const usualDayCount = 7;
+const maxDayCount = 30;
+// The server refuses a day above either limit. Capping keeps the day's points.
+const maxStepsPerDay = 100_000;
+const maxDistancePerDayM = 200_000;
+
+interface StepLog {
+  /** The largest count of each recent date that was put in the outbox. */
+  queuedCounts: StepCount[];
+  /** The newest date on which a complete read of the health store found steps. */
+  lastHealthDate?: string;
+  /** True when the last complete read found no steps in the usual window. */
+  isHealthStoreEmpty: boolean;
+}
+
+interface StepSyncOptions {
+  healthStore: HealthStore;
+  pedometerCounter: PedometerCounter;
+  permissions: PermissionService;
+  clock: ProgramClock;
+  storage: KeyValueStorage;
+  outbox: Outbox;
+  getRegistrationDate(): Promise<string>;
+}
+
+export function createStepSync(options: StepSyncOptions) {
+  const { healthStore, pedometerCounter, permissions, clock, storage, outbox } = options;
+  const log = createStoredValue<StepLog>(storage, 'step-log', {
+    queuedCounts: [],
+    isHealthStoreEmpty: false,
+  });
+
+  /** Resolves to undefined when the read fails: a failed read is not a zero. */
+  async function readHealthCount(date: string): Promise<StepCount | undefined> {
+    const startMs = getDayStartMs(date, clock.getUtcOffsetMinutes());
+    const totals = await healthStore.readTotals(startMs, startMs + msPerDay).catch(() => undefined);
+    return (
+      totals && {
+        date,
+        steps: Math.round(totals.steps),
+        distanceM: Math.round(totals.distanceM),
+        source: 'health',
+      }
+    );
+  }
+
+  function chooseCount(
+    date: string,
+    healthCount: StepCount | undefined,
+    hasHealthAccess: boolean,
+  ): StepCount {
+    // An estimated date could count again the steps that the health store has on another date.
+    const includesEstimate = !hasHealthAccess || healthCount?.steps === 0;
+    const sensorCount = pedometerCounter.getCount(date, { includesEstimate });
+    const count = healthCount && healthCount.steps >= sensorCount.steps ? healthCount : sensorCount;
+    const distanceM = count.distanceM && Math.min(count.distanceM, maxDistancePerDayM);
+    return { ...count, steps: Math.min(count.steps, maxStepsPerDay), distanceM };
+  }
+
+  async function queueIncreases(counts: StepCount[], firstDate: string) {
+    const queued = log.getState().queuedCounts.filter(count => count.date >= firstDate);
+    const increases = counts.filter(
+      count => count.steps > (queued.find(({ date }) => date === count.date)?.steps ?? 0),
+    );
+    if (increases.length > 0) {
+      // The outbox is written first: after a crash in between, the days are only queued again.
+      await enqueueActivity(outbox, increases);
+      await log.update({ queuedCounts: keepLargerCounts([...queued, ...increases]) });
+    }
+  }
+
+  async function readAndQueue() {
+    await permissions.refresh();
+    const { health, motion } = permissions.store.getState();
+    if (isAllowed(motion)) {
+      await pedometerCounter.sample();
+    }
+    const firstAcceptedDate = addDays(await options.getRegistrationDate(), 1 - usualDayCount);
+    const today = clock.getToday();
+    const usualFirstDate = addDays(today, 1 - usualDayCount);
+    const firstDate = getLaterDate(addDays(today, 1 - maxDayCount), firstAcceptedDate);
+    const firstUnsyncedDate = getEarlierDate(
+      log.getState().lastHealthDate ?? firstDate,
+      usualFirstDate,
+    );
+    const dates = listDates(getLaterDate(firstUnsyncedDate, firstDate), today);
+
+    const healthCounts = isAllowed(health) ? await Promise.all(dates.map(readHealthCount)) : [];
+    await queueIncreases(
+      dates.map((date, index) => chooseCount(date, healthCounts[index], isAllowed(health))),
+      firstDate,
+    );
+
+    if (healthCounts.length > 0 && healthCounts.every(Boolean)) {
+      const lastHealthDate =
+        healthCounts.filter(count => count?.steps).at(-1)?.date ?? log.getState().lastHealthDate;
+      await log.update({
+        lastHealthDate,
+        isHealthStoreEmpty: (lastHealthDate ?? '') < usualFirstDate,
+      });
+    }
+  }
+
+  return {
+    log,
+    /** Reads recent steps and puts each day that grew in the outbox. */
+    sync: coalesceRuns(readAndQueue),
+    /** Forgets days that a wrong phone clock dated too early to store, so that a later sync sends them. */
+    async requeueFutureDays({ rejected }: Schemas['ActivityUploadResult']) {
+      const dates = rejected.filter(day => day.error.code === 'in_future').map(day => day.date);
+      if (dates.length > 0) {
+        await log.update({
+          queuedCounts: log.getState().queuedCounts.filter(count => !dates.includes(count.date)),
+        });
+      }
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { GradientScreen } from '../components/layout/GradientScreen';
+import { QueryFallback } from '../components/QueryState';
+import { useProfileQuery } from '../hooks/profileQueries';
+import { useServices } from '../hooks/services';
+import { UnsentChangesScreen } from '../screens/home/UnsentChangesScreen';
+import { PermissionsScreen } from '../screens/onboarding/PermissionsScreen';
+import { Stack, stackOptions } from './Stack';
+import { TabNavigator } from './TabNavigator';
+
+/** The screens of a signed-in resident. */
+export function ResidentNavigator() {
+  const { hasSeenPermissions } = useServices().preferences.getState();
+  const profileQuery = useProfileQuery();
+  if (!profileQuery.data) {
+    return (
+      <GradientScreen>
+        <QueryFallback query={profileQuery} />
+      </GradientScreen>
+    );
+  }
+  return (
+    <Stack.Navigator
+      initialRouteName={hasSeenPermissions ? 'Tabs' : 'Permissions'}
+      screenOptions={stackOptions}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Permissions" component={PermissionsScreen} />
+      <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,72 @@
+import { useMutation } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { StackScreen } from '../../components/layout/StackScreen';
+import { ListRow } from '../../components/ListRow';
+import { useOutboxEntries } from '../../hooks/outbox';
+import { useAccount } from '../../hooks/services';
+import type { OutboxEntry } from '../../lib/outbox/entries';
+
+/** The writes that the server refused, for the resident to fix, send again or discard. */
+export function UnsentChangesScreen() {
+  const { t } = useTranslation('home');
+  const rejectedEntries = useOutboxEntries().filter(entry => entry.rejection);
+  return (
+    <StackScreen title={t('unsent.title')}>
+      {rejectedEntries.length === 0 && <EmptyState icon={CircleCheck} title={t('unsent.none')} />}
+      {rejectedEntries.map(entry => (
+        <RejectedEntryCard key={entry.id} entry={entry} />
+      ))}
+    </StackScreen>
+  );
+}
+
+function RejectedEntryCard({ entry }: { entry: OutboxEntry }) {
+  const { t } = useTranslation(['home', 'common']);
+  const { outbox } = useAccount();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const retry = useMutation({ mutationFn: () => outbox.retry(entry) });
+  const discard = useMutation({ mutationFn: () => outbox.discard(entry.id) });
+  const isDateInFuture = entry.rejection?.fieldErrors.some(error => error.code === 'in_future');
+
+  return (
+    <Card className="gap-2 pt-1">
+      <ListRow
+        icon={CircleAlert}
+        iconTone="warning"
+        title={t(`unsent.kinds.${entry.write.kind}`)}
+        subtitle={isDateInFuture ? t('unsent.inFuture') : t('unsent.refused')}
+      />
+      <ErrorBanner error={retry.error} />
+      <Button
+        label={t('common:tryAgain')}
+        variant="secondary"
+        isPending={retry.isPending}
+        onPress={retry.mutate}
+      />
+      <Button label={t('unsent.discard')} variant="plain" onPress={() => setIsConfirming(true)} />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        icon={Trash}
+        title={t('unsent.discardTitle')}
+        message={t('unsent.discardMessage')}
+        confirmLabel={t('unsent.discard')}
+        isDestructive
+        isPending={discard.isPending}
+        onConfirm={discard.mutate}
+        onClose={() => setIsConfirming(false)}
+      >
+        <ErrorBanner error={discard.error} />
+      </ConfirmSheet>
+    </Card>
+  );
+}

@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { TabScreen } from '../../components/layout/TabScreen';
+
+export function RecordsScreen() {
+  const { t } = useTranslation();
+  return <TabScreen title={t('tabs.Records')} />;
+}
