@@ -1187,6 +1187,13 @@ components:
       required: [ token ]
       properties:
         token: { type: string, description: The session token. }
+    NotificationText:
+      type: object
+      description: Comes with `notice_published`, so that the app shows a notification without a request.
+      required: [ title, body ]
+      properties:
+        title: { type: string }
+        body: { type: string }
     LiveMessage:
       type: object
       description: A frame that the server sends on the `/live` WebSocket. `ready` follows authentication,
@@ -1213,6 +1220,7 @@ components:
           type: string
           format: uuid
           description: The notice or exchange that changed.
+        notification: { $ref: '#/components/schemas/NotificationText' }
         refetchWindowMs:
           type: integer
           description: Set on a broadcast. The app refetches after a random delay of at most this long.

@@ -63,7 +63,7 @@ func encodeMessage(message notify.Message, recipientCount int) *frame {
 	if message.Type == notify.SessionRevoked {
 		return revokedFrame
 	}
-	encoded := oapi.LiveMessage{Type: oapi.LiveMessageType(message.Type)}
+	encoded := oapi.LiveMessage{Type: oapi.LiveMessageType(message.Type), Notification: (*oapi.NotificationText)(message.Notification)}
 	if message.ID != uuid.Nil {
 		encoded.ID = &message.ID
 	}

@@ -6,7 +6,7 @@ import (
 	"net/http"
 )
 
-// socketBufferBytes holds any frame that the hub sends.
+// socketBufferBytes holds most frames. A longer one takes a second write.
 const socketBufferBytes = 256
 
 // smallBufferHijacker replaces net/http's two 4 KiB buffers, which a socket would keep for its whole life.

@@ -46,9 +46,9 @@ func (s *Service) applyChange(ctx context.Context, actor audit.Actor, id uuid.UU
 		}
 		switch {
 		case wasPublished:
-			return notifyAudience(ctx, tx, notify.NoticesChanged, notice)
+			return notify.Publish(ctx, tx, notify.Message{Type: notify.NoticesChanged, Municipality: GetAudience(notice), ID: id})
 		case notice.Status == StatusPublished:
-			return notifyAudience(ctx, tx, notify.NoticePublished, notice)
+			return announce(ctx, tx, notice)
 		default:
 			return nil
 		}
@@ -76,6 +76,9 @@ func newAuditEntry(action string, notice db.Notice) audit.Entry {
 	return audit.Entry{Action: action, Municipality: GetAudience(notice), TargetID: notice.ID.String(), Detail: notice.Title}
 }
 
-func notifyAudience(ctx context.Context, tx postgres.Tx, messageType notify.Type, notice db.Notice) error {
-	return notify.Publish(ctx, tx, notify.Message{Type: messageType, Municipality: GetAudience(notice), ID: notice.ID})
+func announce(ctx context.Context, tx postgres.Tx, notice db.Notice) error {
+	return notify.Publish(ctx, tx, notify.Message{
+		Type: notify.NoticePublished, Municipality: GetAudience(notice), ID: notice.ID,
+		Notification: &notify.Text{Title: notice.Title, Body: FormatExcerpt(notice.Body)},
+	})
 }

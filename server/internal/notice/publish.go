@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 
 	"sanpoint.app/server/internal/audit"
-	"sanpoint.app/server/internal/notify"
 	"sanpoint.app/server/internal/postgres"
 	"sanpoint.app/server/internal/postgres/db"
 	"sanpoint.app/server/internal/problem"
@@ -66,8 +65,7 @@ func (s *Service) Withdraw(ctx context.Context, actor audit.Actor, id uuid.UUID)
 }
 
 // PublishDue publishes the scheduled notices whose time has come. They are dated
-// now, not when they were due, because phones announce only what is newer than
-// the last notice they saw.
+// now, not when they were due, so a late one still tops the list.
 func (s *Service) PublishDue(ctx context.Context) error {
 	return s.database.InTx(ctx, func(tx postgres.Tx) error {
 		published, err := tx.PublishDueNotices(ctx, s.clock.Now())
@@ -75,7 +73,7 @@ func (s *Service) PublishDue(ctx context.Context) error {
 			return fmt.Errorf("publish due notices: %w", err)
 		}
 		for _, notice := range published {
-			if err := notifyAudience(ctx, tx, notify.NoticePublished, notice); err != nil {
+			if err := announce(ctx, tx, notice); err != nil {
 				return err
 			}
 		}

@@ -24,6 +24,13 @@ func TestPhoneIsToldOfPublicationAndWithdrawalButNotOfDraft(t *testing.T) {
 	assert.Equal(t, oapi.LiveMessageTypeNoticesChanged, socket.Receive().Type)
 }
 
+func TestPublicationCarriesNotificationText(t *testing.T) {
+	f := setUp(t)
+	socket := f.StartLiveServer().Connect(f.resident.Token)
+	f.publish("A", "New course")
+	assert.Equal(t, &oapi.NotificationText{Title: "New course", Body: "Details follow."}, socket.Receive().Notification)
+}
+
 func TestPublishingTwiceIsConflict(t *testing.T) {
 	f := setUp(t)
 	assert.Equal(t, problem.Conflict, problem.CodeOf(f.Notice.Publish(t.Context(), f.admin, f.publish("A", "Notice"))))

@@ -40,6 +40,14 @@ type Message struct {
 	Municipality string    `json:"municipality,omitempty"`
 	// ID is the notice, exchange or revoked session that the message is about.
 	ID uuid.UUID `json:"id,omitzero"`
+	// Notification must be short: PostgreSQL limits the whole message to 8,000 bytes.
+	Notification *Text `json:"notification,omitempty"`
+}
+
+// Text is what a phone shows as a notification.
+type Text struct {
+	Body  string `json:"body"`
+	Title string `json:"title"`
 }
 
 // Publish sends message when tx commits.
