@@ -59,7 +59,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['src/**'],
+      files: ['src/**', 'index.js'],
       excludedFiles: ['*.test.*'],
       rules: {
         'import/no-cycle': ['error', { ignoreExternal: true }],

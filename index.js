@@ -1,9 +1,20 @@
-/**
- * @format
- */
+import 'react-native-get-random-values';
+import './global.css';
 
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
 
-AppRegistry.registerComponent(appName, () => App);
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createServices } from './src/lib/createServices';
+import { createDevice } from './src/native/adapters/device';
+import { createNativeViews } from './src/native/adapters/views';
+
+const services = createServices(createDevice());
+const views = createNativeViews();
+
+function Root() {
+  return <App services={services} views={views} initialMetrics={initialWindowMetrics} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

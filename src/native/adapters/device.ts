@@ -1,0 +1,52 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Platform } from 'react-native';
+import { getVersion, hasSystemFeatureSync, isTablet } from 'react-native-device-info';
+import { getLocales } from 'react-native-localize';
+
+import type { Device } from '../device';
+import NativeBuildSettings from '../specs/NativeBuildSettings';
+import type { KeyValueStorage } from '../storage';
+import { createForegroundFlag, createLowPowerFlag, createOnlineFlag } from './flags';
+import { healthConnect } from './healthConnect';
+import { healthKit } from './healthKit';
+import { createPedometer } from './pedometer';
+import { permissions } from './permissions';
+import { secureStorage } from './secureStorage';
+
+function createStorage(): KeyValueStorage {
+  const storage = createAsyncStorage('sanpoint');
+  return {
+    getItem: key => storage.getItem(key),
+    setItem: (key, value) => storage.setItem(key, value),
+    removeItem: key => storage.removeItem(key),
+    getAllKeys: () => storage.getAllKeys(),
+    getMany: keys => storage.getMany(keys),
+    removeMany: keys => storage.removeMany(keys),
+  };
+}
+
+export function createDevice(): Device {
+  const serverUrl = NativeBuildSettings.getServerUrl();
+  const isIos = Platform.OS === 'ios';
+  return {
+    platform: isIos ? 'ios' : 'android',
+    appVersion: getVersion(),
+    serverUrl,
+    // Android calls an unfolded foldable phone a tablet; its hinge tells it apart.
+    isTablet: isTablet() && !hasSystemFeatureSync('android.hardware.sensor.hinge_angle'),
+    getLanguageTag: () => getLocales()[0]?.languageTag ?? 'ja',
+    now: Date.now,
+
+    isOnline: createOnlineFlag(serverUrl),
+    isForeground: createForegroundFlag(),
+    isLowPower: createLowPowerFlag(),
+
+    storage: createStorage(),
+    secureStorage,
+    permissions,
+    healthStore: isIos ? healthKit : healthConnect,
+    pedometer: createPedometer(),
+    copyText: Clipboard.setString,
+  };
+}
