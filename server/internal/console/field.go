@@ -1,9 +1,11 @@
 package console
 
 import (
+	"cmp"
 	"fmt"
 	"html/template"
 	"net/url"
+	"strings"
 
 	"sanpoint.app/server/internal/problem"
 )
@@ -27,11 +29,13 @@ func (f *form) toState(locale *locale, area string) formState {
 	}
 	state.Summary = locale.describeProblem(area, f.refusal)
 	for _, invalid := range f.refusal.Fields {
-		if _, exists := state.Errors[invalid.Field]; !exists {
-			state.Errors[invalid.Field] = locale.describeFieldError(area, invalid)
+		message := locale.describeFieldError(area, invalid)
+		// A localized field shows the errors of both of its inputs.
+		for _, name := range []string{invalid.Field, strings.TrimSuffix(strings.TrimSuffix(invalid.Field, ".ja"), ".en")} {
+			state.Errors[name] = cmp.Or(state.Errors[name], message)
 		}
 		if invalid.Code == selectionRequired {
-			state.Summary = state.Errors[invalid.Field]
+			state.Summary = message
 		}
 	}
 	return state
