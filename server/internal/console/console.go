@@ -47,7 +47,9 @@ func NewHandler(services *services.Services) (http.Handler, error) {
 	}
 	mux.Handle("GET /console/{$}", http.RedirectHandler(rootPath, http.StatusMovedPermanently))
 	mux.HandleFunc("GET /console/static/", serveStaticFile)
-	mux.Handle("/", c.newRefusalHandler(problem.New(problem.NotFound, "no console route matches the request")))
+	notFound := c.newRefusalHandler(problem.New(problem.NotFound, "no console route matches the request"))
+	mux.Handle(rootPath, notFound)
+	mux.Handle("/", notFound)
 
 	protection := http.NewCrossOriginProtection()
 	protection.SetDenyHandler(c.newRefusalHandler(problem.New(problem.Forbidden, "cross-origin request")))
