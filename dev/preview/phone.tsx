@@ -15,6 +15,7 @@ const serverUrl = new URLSearchParams(location.search).get('server') ?? 'http://
 
 const phone = createPhone({
   languageTag: navigator.language,
+  usesFakePush: false,
   ...JSON.parse(localStorage.phone ?? '{}'),
   isForeground: true,
 });

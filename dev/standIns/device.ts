@@ -1,9 +1,12 @@
 import type { Device } from '../../src/native/device';
+import { createWebSocketGateway } from '../../src/lib/push/webSocketGateway';
 import { createScopedStorage } from '../../src/lib/scopedStorage';
 import type { KeyValueStorage } from '../../src/native/storage';
 import { createFakeHealthStore } from './healthStore';
+import { createFakeNotifier } from './notifier';
 import { createFakePermissions } from './permissions';
 import { createPhoneFlag, watchPhone, type Phone } from './phone';
+import { createFakePushGateway } from './pushGateway';
 
 /** disk holds both kinds of storage, under the prefixes "app/" and "secure/". */
 export function createStandInDevice(
@@ -40,6 +43,10 @@ export function createStandInDevice(
         return watchPhone(phone, 'pedometer', listener);
       },
     },
+    notifier: createFakeNotifier(phone),
+    createPushGateway: phone.getState().usesFakePush
+      ? ({ notifier }) => createFakePushGateway(phone, notifier)
+      : createWebSocketGateway,
     copyText: clipboardText => phone.setState({ clipboardText }),
   };
 }

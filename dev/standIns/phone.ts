@@ -1,7 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Schemas } from '../../src/api/types';
 import type { PermissionName } from '../../src/lib/permissions';
 import type { DeviceFlag } from '../../src/native/device';
+import type { LocalNotification, NotificationTarget } from '../../src/native/notifier';
 import type { PedometerReading } from '../../src/native/pedometer';
 import type { PermissionStatus } from '../../src/native/permissions';
 
@@ -25,6 +27,15 @@ export interface PhoneState {
   isSecureStorageReadable: boolean;
   pedometer: PedometerReading;
   clipboardText: string;
+  /** The notification tray, newest first. */
+  notifications: LocalNotification[];
+  scheduledNotifications: (LocalNotification & { delayMs: number })[];
+  /** A tap that the app has not received yet. */
+  tappedTarget?: NotificationTarget;
+  /** False selects the production WebSocket gateway, which needs the Go server. */
+  usesFakePush: boolean;
+  /** The fake gateway's latest message. */
+  pushedMessage?: Schemas['LiveMessage'];
 }
 
 export type Phone = StoreApi<PhoneState>;
@@ -55,6 +66,9 @@ export function createPhone(overrides: Partial<PhoneState> = {}): Phone {
     isSecureStorageReadable: true,
     pedometer: { totalSteps: 0, counterId: 'boot-1' },
     clipboardText: '',
+    notifications: [],
+    scheduledNotifications: [],
+    usesFakePush: true,
     ...overrides,
   }));
 }

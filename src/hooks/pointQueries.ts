@@ -1,13 +1,13 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { getPoints, listPointHistory } from '../api/points';
+import { listPointHistory } from '../api/points';
+import { createPointsQuery } from '../lib/query/pointsQuery';
 import { queryRoots } from '../lib/query/roots';
 import { advanceSummary } from '../models/points';
 import { useToday } from './clock';
 import { useAccount } from './services';
 
 const pointKeys = {
-  summary: [...queryRoots.points, 'summary'] as const,
   history: (fiscalYear: number) => [...queryRoots.points, 'history', fiscalYear] as const,
 };
 
@@ -15,8 +15,7 @@ export function usePointsQuery() {
   const { api } = useAccount();
   const today = useToday();
   return useQuery({
-    queryKey: pointKeys.summary,
-    queryFn: () => getPoints(api),
+    ...createPointsQuery(api),
     select: summary => advanceSummary(summary, today),
   });
 }

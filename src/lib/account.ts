@@ -1,3 +1,5 @@
+import type { i18n as I18n } from 'i18next';
+
 import type { ApiClient } from '../api/client';
 import type { Schemas } from '../api/types';
 import type { Device } from '../native/device';
@@ -5,6 +7,7 @@ import { createOutbox } from './outbox/outbox';
 import { planWrite, type OutboxWrite } from './outbox/writes';
 import type { PermissionService } from './permissions';
 import type { ProgramClock } from './programClock';
+import { createPush } from './push/push';
 import { createQueryClient } from './query/client';
 import { createQueryPersistence } from './query/persistence';
 import { createProfileQuery } from './query/profileQuery';
@@ -17,15 +20,18 @@ export interface AccountOptions {
   profileId: string;
   /** Signed in as profileId for its whole life. */
   api: ApiClient;
+  sessionToken: string;
   device: Device;
   clock: ProgramClock;
   permissions: PermissionService;
+  i18n: I18n;
 }
 
 export type Account = ReturnType<typeof createAccount>;
 
 /** The services of one signed-in resident. Nothing in them is shared with another account. */
-export function createAccount({ profileId, api, device, clock, permissions }: AccountOptions) {
+export function createAccount(options: AccountOptions) {
+  const { profileId, api, device, clock, permissions } = options;
   const storage = createProfileStorage(device.storage, profileId);
   const queryClient = createQueryClient();
   const queryPersistence = createQueryPersistence(queryClient, storage);
@@ -41,6 +47,7 @@ export function createAccount({ profileId, api, device, clock, permissions }: Ac
     outbox,
     getRegistrationDate: async () => (await getProfile()).registeredOn,
   });
+  const push = createPush({ ...options, storage, queryClient });
   let stopFunctions: (() => void)[] = [];
 
   async function handleSentWrite(write: OutboxWrite, response: unknown): Promise<void> {
@@ -66,6 +73,7 @@ export function createAccount({ profileId, api, device, clock, permissions }: Ac
     outbox,
     pedometerCounter,
     stepSync,
+    push,
     getProfile,
     synchronize,
 
@@ -75,11 +83,13 @@ export function createAccount({ profileId, api, device, clock, permissions }: Ac
         outbox.load(),
         pedometerCounter.tally.load(),
         stepSync.log.load(),
+        push.load(),
       ]);
     },
     start() {
       stopFunctions = [
         outbox.stop,
+        push.start(),
         queryPersistence.startSaving(),
         startAutoSync({ device, permissions, pedometerCounter, synchronize }),
       ];

@@ -23,7 +23,7 @@ export function createServices(device: Device) {
     isOnline: device.isOnline.get,
     onServerTime: clock.synchronize,
   };
-  const session = createSession({ device, clock, permissions, apiOptions });
+  const session = createSession({ device, clock, permissions, i18n, apiOptions });
 
   const start = coalesceRuns(async () => {
     const { status } = session.store.getState();

@@ -1,6 +1,8 @@
 import type { HealthStore } from './healthStore';
+import type { Notifier } from './notifier';
 import type { Pedometer } from './pedometer';
 import type { Permissions } from './permissions';
+import type { PushGateway } from './pushGateway';
 import type { KeyValueStorage, SecureStorage } from './storage';
 
 /** A changing fact about the phone. */
@@ -29,5 +31,7 @@ export interface Device {
   permissions: Permissions;
   healthStore: HealthStore;
   pedometer: Pedometer;
+  notifier: Notifier;
+  createPushGateway(device: Device, sessionToken: string): PushGateway;
   copyText(text: string): void;
 }

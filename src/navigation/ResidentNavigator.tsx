@@ -3,6 +3,8 @@ import { QueryFallback } from '../components/QueryState';
 import { useProfileQuery } from '../hooks/profileQueries';
 import { useServices } from '../hooks/services';
 import { UnsentChangesScreen } from '../screens/home/UnsentChangesScreen';
+import { NoticeScreen } from '../screens/notices/NoticeScreen';
+import { NoticesScreen } from '../screens/notices/NoticesScreen';
 import { PermissionsScreen } from '../screens/onboarding/PermissionsScreen';
 import { Stack, stackOptions } from './Stack';
 import { TabNavigator } from './TabNavigator';
@@ -26,6 +28,8 @@ export function ResidentNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Permissions" component={PermissionsScreen} />
       <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
+      <Stack.Screen name="Notices" component={NoticesScreen} />
+      <Stack.Screen name="Notice" component={NoticeScreen} />
     </Stack.Navigator>
   );
 }

@@ -5,6 +5,7 @@ import { MoreScreen } from '../screens/more/MoreScreen';
 import { PointsScreen } from '../screens/points/PointsScreen';
 import { RankingScreen } from '../screens/ranking/RankingScreen';
 import { RecordsScreen } from '../screens/records/RecordsScreen';
+import { useNotificationTaps } from './notificationTaps';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 
@@ -12,6 +13,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator() {
+  useNotificationTaps();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Home" component={HomeScreen} />

@@ -5,7 +5,7 @@ import type { Phone, PhoneState } from '../../standIns/phone';
 export type SectionProps = Window['preview'] & { restartApp(): void };
 
 type FlagName = {
-  [Key in keyof PhoneState]: PhoneState[Key] extends boolean ? Key : never;
+  [Key in keyof PhoneState]-?: PhoneState[Key] extends boolean ? Key : never;
 }[keyof PhoneState];
 
 export function PhoneToggle({

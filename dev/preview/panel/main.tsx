@@ -6,11 +6,19 @@ import { createRoot } from 'react-dom/client';
 
 import { AccountSection } from './AccountSection';
 import { DateSection } from './DateSection';
+import { NotificationSection } from './NotificationSection';
 import { PermissionSection } from './PermissionSection';
 import { PhoneSection } from './PhoneSection';
 import { StepSection } from './StepSection';
 
-const sections = [AccountSection, StepSection, PhoneSection, PermissionSection, DateSection];
+const sections = [
+  AccountSection,
+  StepSection,
+  NotificationSection,
+  PhoneSection,
+  PermissionSection,
+  DateSection,
+];
 
 function PreviewPage() {
   const [frame, setFrame] = useState<{ window: Window; loadCount: number }>();

@@ -2,11 +2,14 @@ import type { QueryKey } from '@tanstack/react-query';
 
 import { uploadActivity } from '../../api/activity';
 import type { ApiClient } from '../../api/client';
+import { markNoticeRead } from '../../api/notices';
 import type { Schemas } from '../../api/types';
 import { queryRoots } from '../query/roots';
 
 /** A change that is stored on the phone until the server has it. This is a stored format. */
-export type OutboxWrite = { kind: 'uploadActivity'; days: Schemas['StepCount'][] };
+export type OutboxWrite =
+  | { kind: 'uploadActivity'; days: Schemas['StepCount'][] }
+  | { kind: 'markNoticeRead'; noticeId: string };
 
 export interface WritePlan {
   /** Writes with the same recordKey are sent in order. */
@@ -23,6 +26,12 @@ export function planWrite(write: OutboxWrite): WritePlan {
         recordKey: 'activity',
         staleQueries: [queryRoots.activity],
         send: api => uploadActivity(api, write.days),
+      };
+    case 'markNoticeRead':
+      return {
+        recordKey: `notices/${write.noticeId}`,
+        staleQueries: [queryRoots.notices],
+        send: api => markNoticeRead(api, write.noticeId),
       };
   }
 }

@@ -9,7 +9,7 @@ import { queryRoots } from '../query/roots';
 import { createProfileStorage } from '../scopedStorage';
 import { createCredentialStorage, type Credentials, type SignInMethod } from './credentials';
 
-interface SessionOptions extends Omit<AccountOptions, 'profileId' | 'api'> {
+interface SessionOptions extends Omit<AccountOptions, 'profileId' | 'api' | 'sessionToken'> {
   apiOptions: ApiClientOptions;
 }
 
@@ -46,7 +46,7 @@ export function createSession({ apiOptions, ...accountOptions }: SessionOptions)
       },
     });
     closeAccount();
-    const account = createAccount({ ...accountOptions, profileId, api });
+    const account = createAccount({ ...accountOptions, profileId, api, sessionToken: token });
     await account.load();
     activeAccount = account;
     account.start();

@@ -4,12 +4,14 @@ import { Platform } from 'react-native';
 import { getVersion, hasSystemFeatureSync, isTablet } from 'react-native-device-info';
 import { getLocales } from 'react-native-localize';
 
+import { createWebSocketGateway } from '../../lib/push/webSocketGateway';
 import type { Device } from '../device';
 import NativeBuildSettings from '../specs/NativeBuildSettings';
 import type { KeyValueStorage } from '../storage';
 import { createForegroundFlag, createLowPowerFlag, createOnlineFlag } from './flags';
 import { healthConnect } from './healthConnect';
 import { healthKit } from './healthKit';
+import { createNotifier } from './notifier';
 import { createPedometer } from './pedometer';
 import { permissions } from './permissions';
 import { secureStorage } from './secureStorage';
@@ -47,6 +49,8 @@ export function createDevice(): Device {
     permissions,
     healthStore: isIos ? healthKit : healthConnect,
     pedometer: createPedometer(),
+    notifier: createNotifier(),
+    createPushGateway: createWebSocketGateway,
     copyText: Clipboard.setString,
   };
 }

@@ -1,4 +1,3 @@
-import Bell from 'lucide-react-native/icons/bell';
 import IdCard from 'lucide-react-native/icons/id-card';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { useDailyActivity } from '../../hooks/activityQueries';
 import { useClockValue, useToday } from '../../hooks/clock';
 import { useAccount, useServices } from '../../hooks/services';
 import { addDays, getWeekStart, toWallClock } from '../../models/dates';
+import { NoticeBell } from '../notices/NoticeBell';
 import { BalanceCard } from './BalanceCard';
 import { HomeBanners } from './HomeBanners';
 import { Shortcuts } from './Shortcuts';
@@ -42,7 +42,7 @@ export function HomeScreen() {
         label={t('memberCard')}
         onPress={() => navigation.navigate('MemberCard')}
       />
-      <IconButton icon={Bell} label={t('notices')} onPress={() => navigation.navigate('Notices')} />
+      <NoticeBell />
     </>
   );
   return (

@@ -1,0 +1,98 @@
+import { QueryObserver, type QueryClient } from '@tanstack/react-query';
+import type { i18n as I18n } from 'i18next';
+
+import type { ApiClient } from '../../api/client';
+import { createFormatter } from '../../i18n/format';
+import { planExpiryReminders, reminderDayCounts } from '../../models/expiryReminders';
+import type { Notifier } from '../../native/notifier';
+import { coalesceRuns } from '../coalesce';
+import type { PermissionService } from '../permissions';
+import type { ProgramClock } from '../programClock';
+import { createPointsQuery } from '../query/pointsQuery';
+import { createRewardOptionsQuery } from '../query/rewardOptionsQuery';
+
+interface ExpiryReminderOptions {
+  api: ApiClient;
+  queryClient: QueryClient;
+  notifier: Notifier;
+  permissions: PermissionService;
+  clock: ProgramClock;
+  i18n: I18n;
+}
+
+const formatReminderId = (daysLeft: number) => `expiry-${daysLeft}`;
+
+/** Keeps the phone's scheduled reminders in line with the cached balance. */
+export function createExpiryReminders(options: ExpiryReminderOptions) {
+  const { api, queryClient, notifier, permissions, clock, i18n } = options;
+  const t = i18n.getFixedT(null, 'notices');
+  const pointsQuery = createPointsQuery(api);
+  let isStopped = false;
+
+  async function replaceReminders() {
+    const summary = queryClient.getQueryData(pointsQuery.queryKey);
+    if (!summary) {
+      return;
+    }
+    const rewardOptions = await queryClient.ensureQueryData(createRewardOptionsQuery(api));
+    await Promise.all(
+      reminderDayCounts.map(daysLeft => notifier.cancel(formatReminderId(daysLeft))),
+    );
+    if (isStopped) {
+      return;
+    }
+    const utcOffsetMinutes = clock.getUtcOffsetMinutes();
+    const { formatDate } = createFormatter(i18n.language === 'ja' ? 'ja' : 'en', utcOffsetMinutes);
+    const reminders = planExpiryReminders({
+      summary,
+      rewardOptions,
+      nowMs: clock.now(),
+      utcOffsetMinutes,
+    });
+    for (const { daysLeft, delayMs } of reminders) {
+      await notifier.schedule(
+        {
+          id: formatReminderId(daysLeft),
+          title: t('expiry.title', { daysLeft }),
+          body: t('expiry.body', { date: formatDate(summary.expiresOn, 'dayMonth') }),
+          target: { name: 'Exchange' },
+          channel: { id: 'points', name: t('pointsChannel') },
+        },
+        delayMs,
+      );
+    }
+  }
+
+  // After a failure the next fetch of the balance tries again.
+  const reschedule = coalesceRuns(() => replaceReminders().catch(() => {}));
+
+  return {
+    /** Fetches the balance first, for when no screen does. */
+    async refresh() {
+      await queryClient.fetchQuery(pointsQuery);
+      await reschedule();
+    },
+    start(): () => void {
+      const observer = new QueryObserver(queryClient, {
+        ...pointsQuery,
+        enabled: false,
+        notifyOnChangeProps: ['dataUpdatedAt'],
+      });
+      const subscriptions = [
+        observer.subscribe(reschedule),
+        // iOS refuses to schedule before notifications are allowed.
+        permissions.store.subscribe((current, previous) => {
+          if (current.notifications !== previous.notifications) {
+            void reschedule();
+          }
+        }),
+      ];
+      i18n.on('languageChanged', reschedule);
+      return () => {
+        isStopped = true;
+        i18n.off('languageChanged', reschedule);
+        subscriptions.forEach(unsubscribe => unsubscribe());
+      };
+    },
+  };
+}

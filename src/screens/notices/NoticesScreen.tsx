@@ -1,0 +1,60 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { CardSlice } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { StackFrame } from '../../components/layout/StackScreen';
+import { QueryFallback, StaleDataBanner } from '../../components/QueryState';
+import { useNoticeList, useTrimNoticeListOnUnmount } from '../../hooks/noticeQueries';
+import { useRefreshControl } from '../../hooks/refreshControl';
+import { NoticeRow } from './NoticeRow';
+import { NotificationsOffCard } from './NotificationsOffCard';
+
+export function NoticesScreen() {
+  const { t } = useTranslation(['notices', 'common']);
+  const { query, notices } = useNoticeList();
+  const refreshControl = useRefreshControl(query.refetch);
+  useTrimNoticeListOnUnmount();
+
+  const header = (
+    <View className="gap-2.5">
+      <StaleDataBanner query={query} />
+      <NotificationsOffCard />
+      <View />
+    </View>
+  );
+  const emptyContent = query.data ? (
+    <EmptyState icon={Bell} title={t('empty.title')} message={t('empty.message')} />
+  ) : (
+    <QueryFallback query={query} />
+  );
+  const footer = query.hasNextPage ? (
+    <Button
+      label={t('common:showMore')}
+      variant="surface"
+      className="mt-2.5"
+      isPending={query.isFetchingNextPage}
+      onPress={query.fetchNextPage}
+    />
+  ) : null;
+
+  return (
+    <StackFrame title={t('title')}>
+      <FlatList
+        data={notices}
+        contentContainerClassName="px-3 pb-3"
+        refreshControl={refreshControl}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyContent}
+        ListFooterComponent={footer}
+        renderItem={({ item, index }) => (
+          <CardSlice isFirst={index === 0} isLast={index === notices.length - 1}>
+            <NoticeRow notice={item} />
+          </CardSlice>
+        )}
+      />
+    </StackFrame>
+  );
+}
