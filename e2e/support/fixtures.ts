@@ -1,6 +1,7 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
 import { PreviewApp } from './previewApp';
+import { desktopViewport, StaffConsole, staffLogins, type StaffLogin } from './staffConsole';
 import { TestServer } from './testServer';
 
 interface Fixtures {
@@ -10,6 +11,8 @@ interface Fixtures {
   app: PreviewApp;
   /** Opens another phone with its own storage. */
   openPhone(): Promise<PreviewApp>;
+  /** Opens a desktop browser of its own on the console, signed in when login is given. */
+  openConsole(login?: StaffLogin): Promise<StaffConsole>;
 }
 
 function collectPageErrors(page: Page, errors: Error[]): Page {
@@ -41,6 +44,25 @@ export const test = base.extend<Fixtures>({
       return new PreviewApp(page, server);
     });
     await Promise.all(pages.map(page => page.close()));
+    expect(errors).toEqual([]);
+  },
+
+  openConsole: async ({ browser, server }, provide) => {
+    const errors: Error[] = [];
+    const contexts: BrowserContext[] = [];
+    await provide(async login => {
+      const context = await browser.newContext({ viewport: desktopViewport });
+      contexts.push(context);
+      const staff = new StaffConsole(
+        collectPageErrors(await context.newPage(), errors),
+        server.url,
+      );
+      if (login) {
+        await staff.signIn(staffLogins[login]);
+      }
+      return staff;
+    });
+    await Promise.all(contexts.map(context => context.close()));
     expect(errors).toEqual([]);
   },
 });
