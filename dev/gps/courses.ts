@@ -37,11 +37,8 @@ export const courses = {
 } satisfies Record<string, Waypoints>;
 
 export function measureCourseM(waypoints: Waypoints): number {
-  return waypoints
-    .slice(1)
-    .reduce(
-      (sumM, to, index) =>
-        sumM + Math.hypot(to.x - waypoints[index].x, to.y - waypoints[index].y),
-      0,
-    );
+  return waypoints.reduce((sumM, to, index) => {
+    const from = waypoints[index - 1] ?? to;
+    return sumM + Math.hypot(to.x - from.x, to.y - from.y);
+  }, 0);
 }

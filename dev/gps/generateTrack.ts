@@ -1,19 +1,15 @@
 import type { Fix } from '../../src/models/walk/fix';
-import {
-  toPosition,
-  type Offset,
-  type Position,
-} from '../../src/models/walk/geometry';
+import { toPosition, type Offset, type Position } from '../../src/models/walk/geometry';
 
 /** How a receiver errs. Errors are standard deviations per axis. */
-export type Reception = {
+export interface Reception {
   /** Error that changes over about half a minute. */
   driftM: number;
   /** Error that is independent in each fix. */
   jitterM: number;
   /** The reported accuracy wanders within this range. */
   accuracyRangeM: [min: number, max: number];
-};
+}
 
 export const receptions = {
   exact: { driftM: 0, jitterM: 0, accuracyRangeM: [5, 5] },
@@ -24,7 +20,7 @@ export const receptions = {
   urbanCanyon: { driftM: 12, jitterM: 3, accuracyRangeM: [12, 35] },
 } satisfies Record<string, Reception>;
 
-export type TrackOptions = {
+export interface TrackOptions {
   /** Meters from `origin`. The track passes each at `speedMps`, then waits there for `waitS`. */
   waypoints: (Offset & { waitS?: number })[];
   reception?: Reception;
@@ -32,24 +28,24 @@ export type TrackOptions = {
   origin?: Position;
   startTimeMs?: number;
   seed?: number;
-};
+}
 
-export const TRACK_ORIGIN: Position = [139.48, 35.7];
-const DRIFT_RETENTION_PER_S = Math.exp(-1 / 30);
+const trackOrigin: Position = [139.48, 35.7];
+const driftRetentionPerS = Math.exp(-1 / 30);
 
 /** Returns one fix a second along the waypoints. Equal options give equal tracks. */
 export function generateTrack({
   waypoints,
   reception = receptions.exact,
   speedMps = 1.25,
-  origin = TRACK_ORIGIN,
+  origin = trackOrigin,
   startTimeMs = 0,
   seed = 1,
 }: TrackOptions): Fix[] {
   const drawNormal = createNormalGenerator(seed);
-  const [driftX, driftY, driftAccuracy] = [0, 1, 2].map(() =>
-    createDrift(drawNormal),
-  );
+  const driftX = createDrift(drawNormal);
+  const driftY = createDrift(drawNormal);
+  const driftAccuracy = createDrift(drawNormal);
   const { driftM, jitterM, accuracyRangeM } = reception;
   const [minAccuracyM, maxAccuracyM] = accuracyRangeM;
 
@@ -60,19 +56,15 @@ export function generateTrack({
       y: sample.y + driftM * driftY() + jitterM * drawNormal(),
     }),
     accuracyM:
-      minAccuracyM +
-      ((maxAccuracyM - minAccuracyM) * (1 + Math.tanh(driftAccuracy()))) / 2,
+      minAccuracyM + ((maxAccuracyM - minAccuracyM) * (1 + Math.tanh(driftAccuracy()))) / 2,
     speedMps: Math.abs(sample.speedMps + 0.02 * driftM * drawNormal()),
     isMocked: false,
   }));
 }
 
-function sampleWaypoints(
-  waypoints: TrackOptions['waypoints'],
-  speedMps: number,
-) {
+function sampleWaypoints(waypoints: TrackOptions['waypoints'], speedMps: number) {
   return waypoints.flatMap((to, index) => {
-    const from = waypoints[Math.max(index - 1, 0)];
+    const from = waypoints[index - 1] ?? to;
     const lengthM = Math.hypot(to.x - from.x, to.y - from.y);
     const durationS = Math.max(Math.round(lengthM / speedMps), 1);
     const moving = Array.from({ length: durationS }, (_, second) => ({
@@ -92,9 +84,7 @@ function sampleWaypoints(
 function createDrift(drawNormal: () => number): () => number {
   let value = drawNormal();
   return () => {
-    value =
-      DRIFT_RETENTION_PER_S * value +
-      Math.sqrt(1 - DRIFT_RETENTION_PER_S ** 2) * drawNormal();
+    value = driftRetentionPerS * value + Math.sqrt(1 - driftRetentionPerS ** 2) * drawNormal();
     return value;
   };
 }
@@ -107,7 +97,5 @@ function createNormalGenerator(seed: number): () => number {
     state = (state * 48_271) % modulus;
     return state / modulus;
   };
-  return () =>
-    Math.sqrt(-2 * Math.log(drawUniform())) *
-    Math.cos(2 * Math.PI * drawUniform());
+  return () => Math.sqrt(-2 * Math.log(drawUniform())) * Math.cos(2 * Math.PI * drawUniform());
 }

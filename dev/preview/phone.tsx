@@ -7,6 +7,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
 import { createServices } from '../../src/lib/createServices';
 import { createStandInDevice } from '../standIns/device';
+import { createGpsFeed } from '../standIns/gpsFeed';
 import { createPhone } from '../standIns/phone';
 import { createObjectStorage } from '../standIns/storage';
 import { createStandInViews } from '../standIns/views';
@@ -24,7 +25,7 @@ phone.subscribe(state => localStorage.setItem('phone', JSON.stringify(state)));
 const services = createServices(
   createStandInDevice(phone, createObjectStorage(localStorage), serverUrl),
 );
-window.preview = { phone, services };
+window.preview = { phone, gpsFeed: createGpsFeed(phone), services };
 
 function applyLanguage() {
   document.documentElement.lang = services.i18n.language;

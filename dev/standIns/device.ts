@@ -2,6 +2,7 @@ import type { Device } from '../../src/native/device';
 import { createWebSocketGateway } from '../../src/lib/push/webSocketGateway';
 import { createScopedStorage } from '../../src/lib/scopedStorage';
 import type { KeyValueStorage } from '../../src/native/storage';
+import { createFakeForegroundService, createScriptedLocationSource } from './gpsFeed';
 import { createFakeHealthStore } from './healthStore';
 import { createFakeNotifier } from './notifier';
 import { createFakePermissions } from './permissions';
@@ -47,6 +48,8 @@ export function createStandInDevice(
     createPushGateway: phone.getState().usesFakePush
       ? ({ notifier }) => createFakePushGateway(phone, notifier)
       : createWebSocketGateway,
+    location: createScriptedLocationSource(phone),
+    foregroundService: createFakeForegroundService(phone),
     copyText: clipboardText => phone.setState({ clipboardText }),
   };
 }

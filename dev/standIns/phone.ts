@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Schemas } from '../../src/api/types';
 import type { PermissionName } from '../../src/lib/permissions';
+import type { Fix } from '../../src/models/walk/fix';
 import type { DeviceFlag } from '../../src/native/device';
 import type { LocalNotification, NotificationTarget } from '../../src/native/notifier';
 import type { PedometerReading } from '../../src/native/pedometer';
@@ -21,6 +22,10 @@ export interface PhoneState {
   /** How the next permission prompt is answered. */
   promptAnswer: 'granted' | 'denied';
   isLocationPrecise: boolean;
+  isLocationEnabled: boolean;
+  fix: Fix | null;
+  /** Null while no foreground service runs. */
+  foregroundServiceTitle: string | null;
   settingsOpenCount: number;
   healthSamples: { time: string; steps: number; distanceM?: number }[];
   isHealthStoreReadable: boolean;
@@ -60,6 +65,9 @@ export function createPhone(overrides: Partial<PhoneState> = {}): Phone {
     permissions: {},
     promptAnswer: 'granted',
     isLocationPrecise: true,
+    isLocationEnabled: true,
+    fix: null,
+    foregroundServiceTitle: null,
     settingsOpenCount: 0,
     healthSamples: [],
     isHealthStoreReadable: true,

@@ -5,7 +5,7 @@ import type { Schemas } from '../api/types';
 import type { Device } from '../native/device';
 import { createOutbox } from './outbox/outbox';
 import { planWrite, type OutboxWrite } from './outbox/writes';
-import type { PermissionService } from './permissions';
+import { isAllowed, type PermissionService } from './permissions';
 import type { ProgramClock } from './programClock';
 import { createPush } from './push/push';
 import { createQueryClient } from './query/client';
@@ -15,6 +15,10 @@ import { createProfileStorage } from './scopedStorage';
 import { startAutoSync } from './steps/autoSync';
 import { createPedometerCounter } from './steps/pedometerCounter';
 import { createStepSync } from './steps/stepSync';
+import { startBackgroundWalking } from './walks/background';
+import { applySentWalkWrite } from './walks/historyCache';
+import { createWalkRecorder } from './walks/recorder';
+import { createWalkSensors } from './walks/sensors';
 
 export interface AccountOptions {
   profileId: string;
@@ -31,7 +35,7 @@ export type Account = ReturnType<typeof createAccount>;
 
 /** The services of one signed-in resident. Nothing in them is shared with another account. */
 export function createAccount(options: AccountOptions) {
-  const { profileId, api, device, clock, permissions } = options;
+  const { profileId, api, device, clock, permissions, i18n } = options;
   const storage = createProfileStorage(device.storage, profileId);
   const queryClient = createQueryClient();
   const queryPersistence = createQueryPersistence(queryClient, storage);
@@ -48,9 +52,16 @@ export function createAccount(options: AccountOptions) {
     getRegistrationDate: async () => (await getProfile()).registeredOn,
   });
   const push = createPush({ ...options, storage, queryClient });
+  const walkRecorder = createWalkRecorder({
+    storage,
+    sensors: createWalkSensors(device, () => isAllowed(permissions.store.getState().motion)),
+    now: clock.now,
+    saveWalk: walk => outbox.enqueue({ kind: 'createWalk', walk }),
+  });
   let stopFunctions: (() => void)[] = [];
 
   async function handleSentWrite(write: OutboxWrite, response: unknown): Promise<void> {
+    applySentWalkWrite(queryClient, write);
     if (write.kind === 'uploadActivity') {
       await stepSync.requeueFutureDays(response as Schemas['ActivityUploadResult']);
     }
@@ -73,6 +84,7 @@ export function createAccount(options: AccountOptions) {
     outbox,
     pedometerCounter,
     stepSync,
+    walkRecorder,
     push,
     getProfile,
     synchronize,
@@ -83,12 +95,14 @@ export function createAccount(options: AccountOptions) {
         outbox.load(),
         pedometerCounter.tally.load(),
         stepSync.log.load(),
+        walkRecorder.load(),
         push.load(),
       ]);
     },
     start() {
       stopFunctions = [
         outbox.stop,
+        startBackgroundWalking({ recorder: walkRecorder, device, permissions, i18n }),
         push.start(),
         queryPersistence.startSaving(),
         startAutoSync({ device, permissions, pedometerCounter, synchronize }),

@@ -1,4 +1,5 @@
 import type { HealthStore } from './healthStore';
+import type { ForegroundService, LocationSource } from './location';
 import type { Notifier } from './notifier';
 import type { Pedometer } from './pedometer';
 import type { Permissions } from './permissions';
@@ -31,6 +32,8 @@ export interface Device {
   permissions: Permissions;
   healthStore: HealthStore;
   pedometer: Pedometer;
+  location: LocationSource;
+  foregroundService: ForegroundService;
   notifier: Notifier;
   createPushGateway(device: Device, sessionToken: string): PushGateway;
   copyText(text: string): void;

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { RouteMapProps } from './routeMap';
+
 export interface DatePickerProps {
   /** YYYY-MM-DD */
   value: string;
@@ -14,4 +16,6 @@ export interface DatePickerProps {
 export interface NativeViews {
   /** Shows the platform's calendar for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
+  /** Absent in a build without a Google Maps key. */
+  RouteMap?: ComponentType<RouteMapProps>;
 }

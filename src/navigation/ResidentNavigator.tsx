@@ -6,6 +6,10 @@ import { UnsentChangesScreen } from '../screens/home/UnsentChangesScreen';
 import { NoticeScreen } from '../screens/notices/NoticeScreen';
 import { NoticesScreen } from '../screens/notices/NoticesScreen';
 import { PermissionsScreen } from '../screens/onboarding/PermissionsScreen';
+import { MallWalkingScreen } from '../screens/walks/MallWalkingScreen';
+import { WalkDetailScreen } from '../screens/walks/WalkDetailScreen';
+import { WalkHistoryScreen } from '../screens/walks/WalkHistoryScreen';
+import { WalkingCourseScreen } from '../screens/walks/WalkingCourseScreen';
 import { Stack, stackOptions } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -30,6 +34,10 @@ export function ResidentNavigator() {
       <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
       <Stack.Screen name="Notices" component={NoticesScreen} />
       <Stack.Screen name="Notice" component={NoticeScreen} />
+      <Stack.Screen name="WalkingCourse" component={WalkingCourseScreen} />
+      <Stack.Screen name="MallWalking" component={MallWalkingScreen} />
+      <Stack.Screen name="WalkHistory" component={WalkHistoryScreen} />
+      <Stack.Screen name="WalkDetail" component={WalkDetailScreen} />
     </Stack.Navigator>
   );
 }

@@ -31,6 +31,7 @@ export type RootParams = {
   WalkingCourse: undefined;
   MallWalking: undefined;
   WalkHistory: undefined;
+  WalkDetail: { walkId: string; finishReason?: 'manual' | 'leftMall' };
 
   Notices: undefined;
   Notice: { noticeId: string };

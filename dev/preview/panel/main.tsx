@@ -6,6 +6,7 @@ import { createRoot } from 'react-dom/client';
 
 import { AccountSection } from './AccountSection';
 import { DateSection } from './DateSection';
+import { GpsSection } from './GpsSection';
 import { NotificationSection } from './NotificationSection';
 import { PermissionSection } from './PermissionSection';
 import { PhoneSection } from './PhoneSection';
@@ -14,6 +15,7 @@ import { StepSection } from './StepSection';
 const sections = [
   AccountSection,
   StepSection,
+  GpsSection,
   NotificationSection,
   PhoneSection,
   PermissionSection,

@@ -4,12 +4,15 @@ import { uploadActivity } from '../../api/activity';
 import type { ApiClient } from '../../api/client';
 import { markNoticeRead } from '../../api/notices';
 import type { Schemas } from '../../api/types';
+import { createWalk, deleteWalk } from '../../api/walks';
 import { queryRoots } from '../query/roots';
 
 /** A change that is stored on the phone until the server has it. This is a stored format. */
 export type OutboxWrite =
   | { kind: 'uploadActivity'; days: Schemas['StepCount'][] }
-  | { kind: 'markNoticeRead'; noticeId: string };
+  | { kind: 'markNoticeRead'; noticeId: string }
+  | { kind: 'createWalk'; walk: Schemas['Walk'] }
+  | { kind: 'deleteWalk'; walkId: string };
 
 export interface WritePlan {
   /** Writes with the same recordKey are sent in order. */
@@ -21,6 +24,18 @@ export interface WritePlan {
 
 export function planWrite(write: OutboxWrite): WritePlan {
   switch (write.kind) {
+    case 'createWalk':
+      return {
+        recordKey: `walk/${write.walk.id}`,
+        staleQueries: [queryRoots.walks],
+        send: api => createWalk(api, write.walk),
+      };
+    case 'deleteWalk':
+      return {
+        recordKey: `walk/${write.walkId}`,
+        staleQueries: [queryRoots.walks],
+        send: api => deleteWalk(api, write.walkId),
+      };
     case 'uploadActivity':
       return {
         recordKey: 'activity',

@@ -13,10 +13,13 @@ import {
 
 export type PauseReason = 'manual' | 'background' | 'idle' | 'interruption';
 
-export type WalkMall = { id: string; boundary: Position[] };
+export interface WalkMall {
+  id: string;
+  boundary: Position[];
+}
 
 /** A walk in progress, without its route. It is plain JSON of constant size. */
-export type ActiveWalk = {
+export interface ActiveWalk {
   id: string;
   mall: WalkMall | null;
   /** Null while recording. */
@@ -31,19 +34,22 @@ export type ActiveWalk = {
   /** Fix time minus app time: a receiver stamps fixes with its own clock. */
   fixClockOffsetMs: number;
   outsideMallSinceMs: number | null;
-};
+}
 
-export type WalkUpdate = { walk: ActiveWalk; points: RoutePoint[] };
+export interface WalkUpdate {
+  walk: ActiveWalk;
+  points: RoutePoint[];
+}
 
-export type WalkOptions = {
+export interface WalkOptions {
   id: string;
   mall: WalkMall | null;
   strideM: number;
   hasPedometer: boolean;
-};
+}
 
 /** A forgotten walk would drain the battery and record the resident's home. */
-const IDLE_TIMEOUT_MS = 30 * 60_000;
+const idleTimeoutMs = 30 * 60_000;
 
 export function startWalk(options: WalkOptions, nowMs: number): ActiveWalk {
   return {
@@ -71,17 +77,12 @@ export function addFix(walk: ActiveWalk, fix: Fix, nowMs: number): WalkUpdate {
       movedAtMs: points.length > 0 ? nowMs : walk.movedAtMs,
       fixClockOffsetMs: fix.timeMs - nowMs,
       outsideMallSinceMs:
-        walk.mall &&
-        trackMallExit(walk.outsideMallSinceMs, fix, walk.mall.boundary),
+        walk.mall && trackMallExit(walk.outsideMallSinceMs, fix, walk.mall.boundary),
     },
   };
 }
 
-export function addSteps(
-  walk: ActiveWalk,
-  stepCount: number,
-  nowMs: number,
-): ActiveWalk {
+export function addSteps(walk: ActiveWalk, stepCount: number, nowMs: number): ActiveWalk {
   return {
     ...advanceClock(walk, nowMs),
     movedAtMs: nowMs,
@@ -90,18 +91,11 @@ export function addSteps(
   };
 }
 
-export function pauseWalk(
-  walk: ActiveWalk,
-  pauseReason: PauseReason,
-  nowMs: number,
-): WalkUpdate {
+export function pauseWalk(walk: ActiveWalk, pauseReason: PauseReason, nowMs: number): WalkUpdate {
   if (walk.pauseReason) {
     return { walk, points: [] };
   }
-  const { tracker, points } = closeTracker(
-    walk.tracker,
-    nowMs + walk.fixClockOffsetMs,
-  );
+  const { tracker, points } = closeTracker(walk.tracker, nowMs + walk.fixClockOffsetMs);
   return {
     points,
     walk: {
@@ -114,11 +108,11 @@ export function pauseWalk(
 }
 
 export function resumeWalk(walk: ActiveWalk, nowMs: number): ActiveWalk {
-  return { ...walk, pauseReason: null, updatedAtMs: nowMs, movedAtMs: nowMs };
+  return { ...advanceClock(walk, nowMs), pauseReason: null, movedAtMs: nowMs };
 }
 
 export function isIdle(walk: ActiveWalk, nowMs: number): boolean {
-  return nowMs - walk.movedAtMs >= IDLE_TIMEOUT_MS;
+  return nowMs - walk.movedAtMs >= idleTimeoutMs;
 }
 
 export function getDurationMs(walk: ActiveWalk, nowMs: number): number {

@@ -1,7 +1,7 @@
 import { measureDistanceM, type Position } from './geometry';
 
 /** One location reading. */
-export type Fix = {
+export interface Fix {
   timeMs: number;
   position: Position;
   /** Radius of the uncertainty circle. */
@@ -9,10 +9,10 @@ export type Fix = {
   /** Null when the receiver reports no speed. */
   speedMps: number | null;
   isMocked: boolean;
-};
+}
 
-const MAX_ACCURACY_M = 10;
-const MAX_SPEED_MPS = 50;
+const maxAccuracyM = 10;
+const maxSpeedMps = 50;
 
 /** False for a mocked fix and for the values that receivers report when they have no position. */
 export function isGenuineFix({ position, accuracyM, isMocked }: Fix): boolean {
@@ -28,12 +28,12 @@ export function isGenuineFix({ position, accuracyM, isMocked }: Fix): boolean {
 
 /** Whether `fix` is accurate enough for a route and its distance. */
 export function isUsableFix(fix: Fix): boolean {
-  return isGenuineFix(fix) && fix.accuracyM <= MAX_ACCURACY_M;
+  return isGenuineFix(fix) && fix.accuracyM <= maxAccuracyM;
 }
 
 /** Whether `fix` is not later than `previous`, or too far from it for the time between them. */
 export function isJump(previous: Fix, fix: Fix): boolean {
   const elapsedS = (fix.timeMs - previous.timeMs) / 1000;
   const distanceM = measureDistanceM(previous.position, fix.position);
-  return elapsedS <= 0 || distanceM > MAX_SPEED_MPS * elapsedS;
+  return elapsedS <= 0 || distanceM > maxSpeedMps * elapsedS;
 }

@@ -2,31 +2,33 @@
 export type Position = [longitude: number, latitude: number];
 
 /** Meters east and north of an origin. */
-export type Offset = { x: number; y: number };
+export interface Offset {
+  x: number;
+  y: number;
+}
 
-const METERS_PER_DEGREE = 111_195;
+const metersPerDegree = 111_195;
 
 function wrapLongitude(degrees: number): number {
   return degrees - 360 * Math.round(degrees / 360);
 }
 
 function getMetersPerLongitude(latitude: number): number {
-  return METERS_PER_DEGREE * Math.cos((latitude * Math.PI) / 180);
+  return metersPerDegree * Math.cos((latitude * Math.PI) / 180);
 }
 
 /** Projects onto the plane at `origin`, which is accurate to 0.1% within 10 km of it. */
 export function toOffset(origin: Position, position: Position): Offset {
   return {
-    x:
-      wrapLongitude(position[0] - origin[0]) * getMetersPerLongitude(origin[1]),
-    y: (position[1] - origin[1]) * METERS_PER_DEGREE,
+    x: wrapLongitude(position[0] - origin[0]) * getMetersPerLongitude(origin[1]),
+    y: (position[1] - origin[1]) * metersPerDegree,
   };
 }
 
 export function toPosition(origin: Position, { x, y }: Offset): Position {
   return [
     wrapLongitude(origin[0] + x / getMetersPerLongitude(origin[1])),
-    origin[1] + y / METERS_PER_DEGREE,
+    origin[1] + y / metersPerDegree,
   ];
 }
 
@@ -36,25 +38,18 @@ export function measureDistanceM(from: Position, to: Position): number {
 }
 
 /** Returns the position at `fraction` (0 to 1) of the way from `from` to `to`. */
-export function interpolatePosition(
-  from: Position,
-  to: Position,
-  fraction: number,
-): Position {
+export function interpolatePosition(from: Position, to: Position, fraction: number): Position {
   const { x, y } = toOffset(from, to);
   return toPosition(from, { x: x * fraction, y: y * fraction });
 }
 
 /** Returns the distance to the polygon's nearest edge, or 0 inside it. */
-export function measureDistanceToPolygonM(
-  position: Position,
-  polygon: Position[],
-): number {
+export function measureDistanceToPolygonM(position: Position, polygon: Position[]): number {
   const vertices = polygon.map(vertex => toOffset(position, vertex));
   let isInside = false;
   let nearestM = Infinity;
   vertices.forEach((start, index) => {
-    const end = vertices[(index + 1) % vertices.length];
+    const end = vertices[index + 1] ?? vertices[0] ?? start;
     if (crossesEastwardRay(start, end)) {
       isInside = !isInside;
     }
@@ -65,8 +60,7 @@ export function measureDistanceToPolygonM(
 
 function crossesEastwardRay(start: Offset, end: Offset): boolean {
   return (
-    start.y > 0 !== end.y > 0 &&
-    start.x - (start.y * (end.x - start.x)) / (end.y - start.y) > 0
+    start.y > 0 !== end.y > 0 && start.x - (start.y * (end.x - start.x)) / (end.y - start.y) > 0
   );
 }
 

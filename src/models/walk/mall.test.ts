@@ -1,22 +1,17 @@
 import type { Fix } from './fix';
 import { toPosition, type Position } from './geometry';
-import {
-  getMallPresence,
-  hasLeftMall,
-  isMallOpen,
-  trackMallExit,
-} from './mall';
+import { getMallPresence, hasLeftMall, isMallOpen, trackMallExit } from './mall';
 
 const origin: Position = [139.49, 35.7];
 /** An L: a 200 m square without its north-west quarter. */
 const boundary = [
-  [0, 0],
-  [200, 0],
-  [200, 200],
-  [100, 200],
-  [100, 100],
-  [0, 100],
-].map(([x, y]) => toPosition(origin, { x, y }));
+  { x: 0, y: 0 },
+  { x: 200, y: 0 },
+  { x: 200, y: 200 },
+  { x: 100, y: 200 },
+  { x: 100, y: 100 },
+  { x: 0, y: 100 },
+].map(offset => toPosition(origin, offset));
 
 function createFix(x: number, y: number, accuracyM: number, timeS = 0): Fix {
   return {
@@ -39,16 +34,8 @@ function detectExit(fixes: Fix[]): boolean {
 describe('getMallPresence', () => {
   it.each([
     ['within the boundary', createFix(50, 50, 5), 'inside'],
-    [
-      'outside, with an accuracy circle that reaches it',
-      createFix(-40, 50, 41),
-      'inside',
-    ],
-    [
-      'outside, with an accuracy circle that falls short',
-      createFix(-40, 50, 39),
-      'outside',
-    ],
+    ['outside, with an accuracy circle that reaches it', createFix(-40, 50, 41), 'inside'],
+    ['outside, with an accuracy circle that falls short', createFix(-40, 50, 39), 'outside'],
     ['in the concave corner', createFix(50, 150, 5), 'outside'],
     ['from a cell tower', createFix(-1500, 0, 2000), 'unknown'],
     ['that is mocked', { ...createFix(50, 50, 5), isMocked: true }, 'unknown'],
@@ -59,9 +46,7 @@ describe('getMallPresence', () => {
 
 describe('mall exit', () => {
   it('is detected after a minute well outside', () => {
-    expect(
-      detectExit([createFix(-60, 50, 10, 0), createFix(-130, 50, 10, 60)]),
-    ).toBe(true);
+    expect(detectExit([createFix(-60, 50, 10, 0), createFix(-130, 50, 10, 60)])).toBe(true);
   });
 
   it('is not detected from a stray fix', () => {
@@ -75,9 +60,7 @@ describe('mall exit', () => {
   });
 
   it('is not detected at the entrance', () => {
-    expect(
-      detectExit([createFix(-25, 50, 5, 0), createFix(-25, 50, 5, 600)]),
-    ).toBe(false);
+    expect(detectExit([createFix(-25, 50, 5, 0), createFix(-25, 50, 5, 600)])).toBe(false);
   });
 });
 

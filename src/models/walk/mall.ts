@@ -2,9 +2,9 @@ import { isGenuineFix, type Fix } from './fix';
 import { measureDistanceToPolygonM, type Position } from './geometry';
 
 /** Indoor fixes are coarse, but a cell-tower fix of several kilometers would reach any mall in town. */
-const MAX_ACCURACY_M = 200;
-const EXIT_MARGIN_M = 30;
-const EXIT_DELAY_MS = 60_000;
+const maxAccuracyM = 200;
+const exitMarginM = 30;
+const exitDelayMs = 60_000;
 
 export type MallPresence = 'inside' | 'outside' | 'unknown';
 
@@ -20,7 +20,7 @@ export function getMallPresence(fix: Fix, boundary: Position[]): MallPresence {
   if (measureClearanceM(fix, boundary) > 0) {
     return 'outside';
   }
-  return fix.accuracyM <= MAX_ACCURACY_M ? 'inside' : 'unknown';
+  return fix.accuracyM <= maxAccuracyM ? 'inside' : 'unknown';
 }
 
 /**
@@ -35,9 +35,7 @@ export function trackMallExit(
   if (getMallPresence(fix, boundary) === 'unknown') {
     return outsideSinceMs;
   }
-  return measureClearanceM(fix, boundary) > EXIT_MARGIN_M
-    ? (outsideSinceMs ?? fix.timeMs)
-    : null;
+  return measureClearanceM(fix, boundary) > exitMarginM ? (outsideSinceMs ?? fix.timeMs) : null;
 }
 
 export function hasLeftMall(
@@ -47,7 +45,7 @@ export function hasLeftMall(
 ): boolean {
   return (
     outsideSinceMs !== null &&
-    fix.timeMs - outsideSinceMs >= EXIT_DELAY_MS &&
+    fix.timeMs - outsideSinceMs >= exitDelayMs &&
     getMallPresence(fix, boundary) === 'outside'
   );
 }

@@ -5,7 +5,7 @@ import type { Leg } from './span';
  * confirm it, so drift and rides add nothing. Steps can arrive before or after
  * their leg, so a little of each is carried over.
  */
-export type Odometer = {
+export interface Odometer {
   strideM: number;
   isPedometerActive: boolean;
   distanceM: number;
@@ -17,21 +17,18 @@ export type Odometer = {
   allowanceM: number;
   /** Length of the latest consecutive legs at walking speed without a step. */
   steplessM: number;
-};
+}
 
 /** A step confirms more than one stride, because the stride is only an estimate from height. */
-const MAX_STRIDES_PER_STEP = 1.6;
-const MAX_CARRIED_ALLOWANCE_M = 15;
-const MAX_CARRIED_UNCONFIRMED_M = 10;
+const maxStridesPerStep = 1.6;
+const maxCarriedAllowanceM = 15;
+const maxCarriedUnconfirmedM = 10;
 /** A phone on a walking frame, pushchair or wheelchair senses no steps. GPS alone counts after this length. */
-const MAX_STEPLESS_M = 150;
-const MIN_WALKING_SPEED_MPS = 0.3;
-const MAX_WALKING_SPEED_MPS = 2.5;
+const maxSteplessM = 150;
+const minWalkingSpeedMps = 0.3;
+const maxWalkingSpeedMps = 2.5;
 
-export function createOdometer(
-  strideM: number,
-  isPedometerActive: boolean,
-): Odometer {
+export function createOdometer(strideM: number, isPedometerActive: boolean): Odometer {
   return {
     strideM,
     isPedometerActive,
@@ -67,16 +64,13 @@ export function countLeg(odometer: Odometer, leg: Leg): Odometer {
   const hasSteps = odometer.pendingSteps > 0;
   const unconfirmedM = odometer.unconfirmedM + leg.lengthM;
   const allowanceM =
-    odometer.allowanceM +
-    odometer.pendingSteps * odometer.strideM * MAX_STRIDES_PER_STEP;
+    odometer.allowanceM + odometer.pendingSteps * odometer.strideM * maxStridesPerStep;
   const confirmedM = Math.min(unconfirmedM, allowanceM);
   const distanceM = odometer.distanceM + confirmedM;
   const steplessM =
-    !hasSteps && isAtWalkingSpeed(leg)
-      ? odometer.steplessM + leg.lengthM - confirmedM
-      : 0;
+    !hasSteps && isAtWalkingSpeed(leg) ? odometer.steplessM + leg.lengthM - confirmedM : 0;
 
-  if (steplessM >= MAX_STEPLESS_M) {
+  if (steplessM >= maxSteplessM) {
     return {
       ...createOdometer(odometer.strideM, false),
       distanceM: distanceM + steplessM,
@@ -87,14 +81,11 @@ export function countLeg(odometer: Odometer, leg: Leg): Odometer {
     distanceM,
     steplessM,
     pendingSteps: 0,
-    allowanceM: Math.min(allowanceM - confirmedM, MAX_CARRIED_ALLOWANCE_M),
-    unconfirmedM: Math.min(
-      unconfirmedM - confirmedM,
-      hasSteps ? MAX_CARRIED_UNCONFIRMED_M : Infinity,
-    ),
+    allowanceM: Math.min(allowanceM - confirmedM, maxCarriedAllowanceM),
+    unconfirmedM: Math.min(unconfirmedM - confirmedM, hasSteps ? maxCarriedUnconfirmedM : Infinity),
   };
 }
 
 function isAtWalkingSpeed({ speedMps }: Leg): boolean {
-  return speedMps >= MIN_WALKING_SPEED_MPS && speedMps <= MAX_WALKING_SPEED_MPS;
+  return speedMps >= minWalkingSpeedMps && speedMps <= maxWalkingSpeedMps;
 }

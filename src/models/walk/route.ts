@@ -1,11 +1,11 @@
 import type { Position } from './geometry';
 import type { Leg } from './span';
 
-export type RoutePoint = {
+export interface RoutePoint {
   position: Position;
   /** Set on the first point of the walk, and on the first after a pause or a signal gap. */
   startsSegment?: true;
-};
+}
 
 /** Six decimals of a degree are about 10 cm. */
 function roundPosition([longitude, latitude]: Position): Position {
@@ -14,9 +14,7 @@ function roundPosition([longitude, latitude]: Position): Position {
 
 export function toRoutePoints(leg: Leg): RoutePoint[] {
   const end = { position: roundPosition(leg.to) };
-  return leg.isFirst
-    ? [{ position: roundPosition(leg.from), startsSegment: true }, end]
-    : [end];
+  return leg.isFirst ? [{ position: roundPosition(leg.from), startsSegment: true }, end] : [end];
 }
 
 /** Returns at most `maxCount` evenly spaced points, including both ends. */
@@ -27,9 +25,7 @@ export function thinRoute(route: RoutePoint[], maxCount: number): RoutePoint[] {
   route.forEach(({ position, startsSegment }, index) => {
     hasPassedGap ||= startsSegment === true;
     if (index % interval === 0 || index === route.length - 1) {
-      kept.push(
-        hasPassedGap ? { position, startsSegment: true } : { position },
-      );
+      kept.push(hasPassedGap ? { position, startsSegment: true } : { position });
       hasPassedGap = false;
     }
   });
@@ -43,15 +39,17 @@ export function splitRoute(route: RoutePoint[]): {
 } {
   const segments: Position[][] = [];
   const gaps: Position[][] = [];
-  route.forEach(({ position, startsSegment }, index) => {
-    if (index > 0 && !startsSegment) {
-      segments[segments.length - 1].push(position);
-      return;
+  let segment: Position[] = [];
+  for (const { position, startsSegment } of route) {
+    const previous = segment[segment.length - 1];
+    if (previous && startsSegment) {
+      gaps.push([previous, position]);
     }
-    segments.push([position]);
-    if (index > 0) {
-      gaps.push([route[index - 1].position, position]);
+    if (!previous || startsSegment) {
+      segment = [];
+      segments.push(segment);
     }
-  });
+    segment.push(position);
+  }
   return { segments, gaps };
 }

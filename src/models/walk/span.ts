@@ -1,40 +1,36 @@
 import type { Fix } from './fix';
-import {
-  interpolatePosition,
-  measureDistanceM,
-  type Position,
-} from './geometry';
+import { interpolatePosition, measureDistanceM, type Position } from './geometry';
 
 /**
  * An unbroken run of usable fixes. It is measured in legs between anchors that
  * are further apart than the position error, so jitter adds no length.
  */
-export type Span = {
+export interface Span {
   lastFix: Fix;
   smoothedPosition: Position;
   anchor: Position;
   anchorTimeMs: number;
   legCount: number;
-};
+}
 
-export type Leg = {
+export interface Leg {
   from: Position;
   to: Position;
   lengthM: number;
   speedMps: number;
   isFirst: boolean;
-};
+}
 
 // Smoothing and long legs suppress noise but cut corners, so both scale with the fix's accuracy.
-const SMOOTHING_MS_PER_ACCURACY_M = 220;
-const MIN_ACCURACY_M = 4;
+const smoothingMsPerAccuracyM = 220;
+const minAccuracyM = 4;
 /** Applies while the receiver's Doppler speed confirms movement. */
-const MIN_LEG_PER_ACCURACY_IN_MOTION = 0.9;
-const MIN_SPEED_IN_MOTION_MPS = 0.4;
-const MIN_LEG_PER_ACCURACY = 1.8;
+const minLegPerAccuracyInMotion = 0.9;
+const minSpeedInMotionMps = 0.4;
+const minLegPerAccuracy = 1.8;
 /** Finite, because some receivers report a speed of zero while moving. */
-const MIN_LEG_AT_REST_M = 25;
-const MAX_SPEED_AT_REST_MPS = 0.2;
+const minLegAtRestM = 25;
+const maxSpeedAtRestMps = 0.2;
 
 export function startSpan(fix: Fix): Span {
   return {
@@ -49,11 +45,11 @@ export function startSpan(fix: Fix): Span {
 /** Returns the span with `fix` added, and the leg that `fix` completes, if any. */
 export function extendSpan(span: Span, fix: Fix): { span: Span; leg?: Leg } {
   const elapsedMs = fix.timeMs - span.lastFix.timeMs;
-  const accuracyM = Math.max(fix.accuracyM, MIN_ACCURACY_M);
+  const accuracyM = Math.max(fix.accuracyM, minAccuracyM);
   const smoothedPosition = interpolatePosition(
     span.smoothedPosition,
     fix.position,
-    1 - Math.exp(-elapsedMs / (SMOOTHING_MS_PER_ACCURACY_M * accuracyM)),
+    1 - Math.exp(-elapsedMs / (smoothingMsPerAccuracyM * accuracyM)),
   );
   const extended = { ...span, lastFix: fix, smoothedPosition };
   const leg = measureLeg(extended, smoothedPosition);
@@ -73,9 +69,7 @@ export function extendSpan(span: Span, fix: Fix): { span: Span; leg?: Leg } {
 
 /** Returns the leg from the anchor to the last fix. A span that never left its first anchor has none. */
 export function getFinalLeg(span: Span): Leg | undefined {
-  return span.legCount > 0
-    ? measureLeg(span, span.lastFix.position)
-    : undefined;
+  return span.legCount > 0 ? measureLeg(span, span.lastFix.position) : undefined;
 }
 
 function measureLeg(span: Span, to: Position): Leg {
@@ -91,11 +85,11 @@ function measureLeg(span: Span, to: Position): Leg {
 }
 
 function getMinLegM(speedMps: number | null, accuracyM: number): number {
-  if (speedMps !== null && speedMps >= MIN_SPEED_IN_MOTION_MPS) {
-    return MIN_LEG_PER_ACCURACY_IN_MOTION * accuracyM;
+  if (speedMps !== null && speedMps >= minSpeedInMotionMps) {
+    return minLegPerAccuracyInMotion * accuracyM;
   }
-  if (speedMps !== null && speedMps <= MAX_SPEED_AT_REST_MPS) {
-    return MIN_LEG_AT_REST_M;
+  if (speedMps !== null && speedMps <= maxSpeedAtRestMps) {
+    return minLegAtRestM;
   }
-  return MIN_LEG_PER_ACCURACY * accuracyM;
+  return minLegPerAccuracy * accuracyM;
 }

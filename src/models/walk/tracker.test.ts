@@ -1,19 +1,20 @@
 import { courses, measureCourseM } from '../../../dev/gps/courses';
 import { generateTrack, receptions } from '../../../dev/gps/generateTrack';
+import { getElement } from '../../../dev/gps/getElement';
 import type { Fix } from './fix';
 import { toPosition } from './geometry';
 import { closeTracker, createTracker, trackFix, trackSteps } from './tracker';
 
-const STRIDE_M = 0.75;
+const strideM = 0.75;
 
 /** Returns the distance of `fixes`. Without `getStepCount` there is no pedometer. */
 function measureFixes(fixes: Fix[], getStepCount?: (index: number) => number) {
-  let tracker = createTracker(STRIDE_M, getStepCount !== undefined);
+  let tracker = createTracker(strideM, getStepCount !== undefined);
   fixes.forEach((fix, index) => {
     tracker = trackSteps(tracker, getStepCount?.(index) ?? 0);
     tracker = trackFix(tracker, fix).tracker;
   });
-  const endMs = fixes[fixes.length - 1].timeMs;
+  const endMs = getElement(fixes, -1).timeMs;
   return closeTracker(tracker, endMs).tracker.odometer.distanceM;
 }
 
@@ -25,27 +26,18 @@ function generateLine(lengthM: number, speedMps = 1.25): Fix[] {
   return generateTrack({ waypoints, speedMps });
 }
 
-function changeFixes(
-  fixes: Fix[],
-  from: number,
-  to: number,
-  change: Partial<Fix>,
-): Fix[] {
-  return fixes.map((fix, index) =>
-    index >= from && index < to ? { ...fix, ...change } : fix,
-  );
+function changeFixes(fixes: Fix[], from: number, to: number, change: Partial<Fix>): Fix[] {
+  return fixes.map((fix, index) => (index >= from && index < to ? { ...fix, ...change } : fix));
 }
 
-const countStrides = (index: number) => (index === 0 ? 0 : 1.25 / STRIDE_M);
+const countStrides = (index: number) => (index === 0 ? 0 : 1.25 / strideM);
 const countNoSteps = () => 0;
 
 describe('fix filter', () => {
   const line = generateLine(100);
 
   it('keeps fixes with an accuracy of exactly 10 m', () => {
-    expect(
-      measureFixes(changeFixes(line, 0, Infinity, { accuracyM: 10 })),
-    ).toBeCloseTo(100, 0);
+    expect(measureFixes(changeFixes(line, 0, Infinity, { accuracyM: 10 }))).toBeCloseTo(100, 0);
   });
 
   it.each<[string, Partial<Fix>]>([
@@ -60,31 +52,26 @@ describe('fix filter', () => {
   it.each([0, 40])('ignores a fix at (0, 0) at index %d', index => {
     const fixes = [...line];
     fixes.splice(index, 0, {
-      ...line[index],
-      timeMs: line[index].timeMs - 500,
+      ...getElement(line, index),
+      timeMs: getElement(line, index).timeMs - 500,
       position: [0, 0],
     });
     expect(measureFixes(fixes)).toBeCloseTo(100, 0);
   });
 
   it('drops a jump of more than 50 m/s', () => {
-    const position = toPosition(line[40].position, { x: 0, y: 51 });
-    expect(measureFixes(changeFixes(line, 40, 41, { position }))).toBeCloseTo(
-      100,
-      0,
-    );
+    const position = toPosition(getElement(line, 40).position, { x: 0, y: 51 });
+    expect(measureFixes(changeFixes(line, 40, 41, { position }))).toBeCloseTo(100, 0);
   });
 
   it('recovers from a distant first fix', () => {
-    const position = toPosition(line[0].position, { x: 0, y: 5000 });
-    expect(
-      measureFixes(changeFixes(line, 0, 1, { position }), countStrides),
-    ).toBeCloseTo(100, 0);
+    const position = toPosition(getElement(line, 0).position, { x: 0, y: 5000 });
+    expect(measureFixes(changeFixes(line, 0, 1, { position }), countStrides)).toBeCloseTo(100, 0);
   });
 
   it('ignores the second of two fixes with one timestamp', () => {
     expect(
-      measureFixes(changeFixes(line, 41, 42, { timeMs: line[40].timeMs })),
+      measureFixes(changeFixes(line, 41, 42, { timeMs: getElement(line, 40).timeMs })),
     ).toBeCloseTo(100, 0);
   });
 
@@ -101,11 +88,8 @@ describe('signal gap', () => {
   const tunnel = changeFixes(generateLine(500), 100, 300, { accuracyM: 40 });
 
   it('counts steps × stride', () => {
-    const countExtraStepsInGap = (index: number) =>
-      countStrides(index) + (index === 200 ? 100 : 0);
-    expect(
-      Math.abs(measureFixes(tunnel, countExtraStepsInGap) - 575),
-    ).toBeLessThan(5);
+    const countExtraStepsInGap = (index: number) => countStrides(index) + (index === 200 ? 100 : 0);
+    expect(Math.abs(measureFixes(tunnel, countExtraStepsInGap) - 575)).toBeLessThan(5);
   });
 
   it('counts a straight line without a pedometer', () => {
@@ -120,14 +104,14 @@ describe('signal gap', () => {
 
 describe('step confirmation', () => {
   it('uses the GPS length when the stride estimate is 25% too long', () => {
-    expect(
-      measureFixes(generateLine(1000), index => countStrides(index) * 1.25),
-    ).toBeCloseTo(1000, 0);
+    expect(measureFixes(generateLine(1000), index => countStrides(index) * 1.25)).toBeCloseTo(
+      1000,
+      0,
+    );
   });
 
   it('loses no distance when steps arrive once a minute', () => {
-    const countBatch = (index: number) =>
-      index > 0 && index % 60 === 0 ? 100 : 0;
+    const countBatch = (index: number) => (index > 0 && index % 60 === 0 ? 100 : 0);
     expect(measureFixes(generateLine(750), countBatch)).toBeCloseTo(750, 0);
   });
 
@@ -158,7 +142,7 @@ describe.each(Object.entries(receptions))('%s reception', (_, reception) => {
         const exactFixes = generateTrack({ waypoints });
         const distanceM = measureFixes(
           fixes,
-          index => (exactFixes[index].speedMps ?? 0) / STRIDE_M,
+          index => (getElement(exactFixes, index).speedMps ?? 0) / strideM,
         );
         return Math.abs(distanceM / measureCourseM(waypoints) - 1);
       }),

@@ -1,36 +1,27 @@
 import { isJump, isUsableFix, type Fix } from './fix';
 import { measureDistanceM } from './geometry';
-import {
-  countGap,
-  countLeg,
-  countSteps,
-  createOdometer,
-  type Odometer,
-} from './odometer';
+import { countGap, countLeg, countSteps, createOdometer, type Odometer } from './odometer';
 import { toRoutePoints, type RoutePoint } from './route';
-import {
-  extendSpan,
-  getFinalLeg,
-  startSpan,
-  type Leg,
-  type Span,
-} from './span';
+import { extendSpan, getFinalLeg, startSpan, type Leg, type Span } from './span';
 
 /** Turns fixes and steps into a distance and route points. Its size does not grow with the walk. */
-export type Tracker = {
+export interface Tracker {
   odometer: Odometer;
   span: Span | null;
   consecutiveJumpCount: number;
-};
+}
 
-export type TrackerUpdate = { tracker: Tracker; points: RoutePoint[] };
+export interface TrackerUpdate {
+  tracker: Tracker;
+  points: RoutePoint[];
+}
 
 /** A longer time without a usable fix is a signal gap. */
-export const SIGNAL_TIMEOUT_MS = 12_000;
+export const signalTimeoutMs = 12_000;
 /** After this many jumps in a row, the fix that they are compared with is the wrong one. */
-const MAX_CONSECUTIVE_JUMPS = 5;
+const maxConsecutiveJumps = 5;
 /** Without a pedometer, a gap counts as a straight line, unless it was crossed faster than this. */
-const MAX_GAP_SPEED_MPS = 5;
+const maxGapSpeedMps = 5;
 
 export function createTracker(strideM: number, hasPedometer: boolean): Tracker {
   return {
@@ -50,7 +41,7 @@ export function trackFix(tracker: Tracker, fix: Fix): TrackerUpdate {
     return { tracker, points: [] };
   }
   if (span && isJump(span.lastFix, fix)) {
-    return consecutiveJumpCount < MAX_CONSECUTIVE_JUMPS
+    return consecutiveJumpCount < maxConsecutiveJumps
       ? {
           tracker: {
             ...tracker,
@@ -73,16 +64,12 @@ export function closeTracker(tracker: Tracker, timeMs: number): TrackerUpdate {
   if (!finalLeg || !hasSignal(tracker, timeMs)) {
     return breakSpan(tracker, null);
   }
-  const { tracker: counted, points } = applyLeg(
-    tracker.odometer,
-    finalLeg,
-    null,
-  );
+  const { tracker: counted, points } = applyLeg(tracker.odometer, finalLeg, null);
   return { tracker: breakSpan(counted, null).tracker, points };
 }
 
-export function hasSignal({ span }: Tracker, timeMs: number): boolean {
-  return span !== null && timeMs - span.lastFix.timeMs <= SIGNAL_TIMEOUT_MS;
+function hasSignal({ span }: Tracker, timeMs: number): boolean {
+  return span !== null && timeMs - span.lastFix.timeMs <= signalTimeoutMs;
 }
 
 /** The distance so far, including the steps of a gap in progress. */
@@ -91,29 +78,19 @@ export function getTrackedDistanceM(tracker: Tracker, timeMs: number): number {
   return (hasSignal(tracker, timeMs) ? odometer : countGap(odometer)).distanceM;
 }
 
-function canExtendSpan(
-  { lastFix }: Span,
-  odometer: Odometer,
-  fix: Fix,
-): boolean {
+function canExtendSpan({ lastFix }: Span, odometer: Odometer, fix: Fix): boolean {
   const elapsedMs = fix.timeMs - lastFix.timeMs;
-  if (elapsedMs <= SIGNAL_TIMEOUT_MS) {
+  if (elapsedMs <= signalTimeoutMs) {
     return true;
   }
   const gapM = measureDistanceM(lastFix.position, fix.position);
-  return (
-    !odometer.isPedometerActive &&
-    gapM <= (MAX_GAP_SPEED_MPS * elapsedMs) / 1000
-  );
+  return !odometer.isPedometerActive && gapM <= (maxGapSpeedMps * elapsedMs) / 1000;
 }
 
 function breakSpan(tracker: Tracker, next: Span | null): TrackerUpdate {
   const { odometer, span } = tracker;
   const finalLeg = span ? getFinalLeg(span) : undefined;
-  const counted =
-    finalLeg && !odometer.isPedometerActive
-      ? countLeg(odometer, finalLeg)
-      : odometer;
+  const counted = finalLeg && !odometer.isPedometerActive ? countLeg(odometer, finalLeg) : odometer;
   return {
     tracker: {
       odometer: countGap(counted),
@@ -124,11 +101,7 @@ function breakSpan(tracker: Tracker, next: Span | null): TrackerUpdate {
   };
 }
 
-function applyLeg(
-  odometer: Odometer,
-  leg: Leg | undefined,
-  span: Span | null,
-): TrackerUpdate {
+function applyLeg(odometer: Odometer, leg: Leg | undefined, span: Span | null): TrackerUpdate {
   return {
     tracker: {
       odometer: leg ? countLeg(odometer, leg) : odometer,

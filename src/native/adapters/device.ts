@@ -9,8 +9,10 @@ import type { Device } from '../device';
 import NativeBuildSettings from '../specs/NativeBuildSettings';
 import type { KeyValueStorage } from '../storage';
 import { createForegroundFlag, createLowPowerFlag, createOnlineFlag } from './flags';
+import { createForegroundService } from './foregroundService';
 import { healthConnect } from './healthConnect';
 import { healthKit } from './healthKit';
+import { createLocationSource } from './location';
 import { createNotifier } from './notifier';
 import { createPedometer } from './pedometer';
 import { permissions } from './permissions';
@@ -49,6 +51,8 @@ export function createDevice(): Device {
     permissions,
     healthStore: isIos ? healthKit : healthConnect,
     pedometer: createPedometer(),
+    location: createLocationSource(),
+    foregroundService: createForegroundService(),
     notifier: createNotifier(),
     createPushGateway: createWebSocketGateway,
     copyText: Clipboard.setString,

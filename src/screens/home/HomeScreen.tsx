@@ -9,6 +9,7 @@ import { useClockValue, useToday } from '../../hooks/clock';
 import { useAccount, useServices } from '../../hooks/services';
 import { addDays, getWeekStart, toWallClock } from '../../models/dates';
 import { NoticeBell } from '../notices/NoticeBell';
+import { WalkStatusCard } from '../walks/WalkStatusCard';
 import { BalanceCard } from './BalanceCard';
 import { HomeBanners } from './HomeBanners';
 import { Shortcuts } from './Shortcuts';
@@ -52,6 +53,7 @@ export function HomeScreen() {
       onRefresh={() => Promise.all([synchronize(), queryClient.invalidateQueries()])}
     >
       <HomeBanners />
+      <WalkStatusCard />
       <TodayCard activity={days.find(day => day.date === today)} />
       <StepSourceCard />
       <BalanceCard />
