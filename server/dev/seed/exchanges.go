@@ -74,6 +74,12 @@ func (d *demo) loadExchange(ctx context.Context, index int, resident db.Profile)
 	if err := d.raiseBalance(ctx, resident, option.PointsPerUnit); err != nil {
 		return err
 	}
+	// loadActivity uploads two weeks at a time, which the review page would report for everyone.
+	if index%7 != 6 {
+		if _, err := d.services.Database.Pool.Exec(ctx, "UPDATE daily_activity SET updated_at = date WHERE profile_id = $1", resident.ID); err != nil {
+			return err
+		}
+	}
 	created, err := d.services.Exchange.Create(ctx, exchange.Request{ProfileID: resident.ID, OptionID: option.ID, Units: 1, IdempotencyKey: uuid.New()})
 	if err != nil || index >= exchangeCount-waitingCount {
 		return err

@@ -14,8 +14,11 @@ import (
 // convertedNumberPattern matches 1.23E+15, 1E+15 and 1234.0, but not a hexadecimal code such as 12E45.
 var convertedNumberPattern = regexp.MustCompile(`^\d+([.,]\d+[eE]\+?\d+|[eE]\+\d+|\.0+)$`)
 
-// Only year-first layouts: 01/02/2027 is ambiguous.
-var dateLayouts = []string{"2006-1-2", "2006/1/2", "2006.1.2", "2006年1月2日", "20060102"}
+// dateLayouts omits 01/02/2027, which is ambiguous.
+var dateLayouts = []string{
+	"2006-1-2", "2006/1/2", "2006.1.2", "2006年1月2日", "20060102",
+	"2 Jan 2006", "2-Jan-2006", "2 January 2006", "Jan 2, 2006", "January 2, 2006",
+}
 
 var timeOfDayPattern = regexp.MustCompile(`[ T]\d{1,2}:\d{2}(:\d{2})?$`)
 
@@ -25,7 +28,7 @@ var reiwaDatePattern = regexp.MustCompile(`^(?:R|令和)(\d{1,2})([年./-].+)$`)
 const reiwaYearOffset = 2018
 
 // ParseDate parses a cell that holds a year-first date, Gregorian or of the
-// Reiwa era. It ignores a time of day after the date.
+// Reiwa era, or a date with the month's English name. It ignores a time of day after the date.
 func ParseDate(cell string) (time.Time, bool) {
 	cell = timeOfDayPattern.ReplaceAllString(cell, "")
 	if match := reiwaDatePattern.FindStringSubmatch(cell); match != nil {

@@ -85,8 +85,8 @@ func TestFileAboveRowLimitIsRefused(t *testing.T) {
 	assert.Equal(t, csvimport.Errors{{Cause: csvimport.TooManyRows}}, err)
 }
 
-func TestYearFirstDatesAreParsed(t *testing.T) {
-	for _, cell := range []string{"2027-03-01", "2027/3/1", "2027.3.1", "2027年3月1日", "20270301", "2027/03/01 0:00", "2027-03-01T23:59:59"} {
+func TestUnambiguousDatesAreParsed(t *testing.T) {
+	for _, cell := range []string{"2027-03-01", "2027/3/1", "2027.3.1", "2027年3月1日", "20270301", "1 Mar 2027", "March 1, 2027", "2027/03/01 0:00", "2027-03-01T23:59:59"} {
 		date, _ := csvimport.ParseDate(cell)
 		assert.Equal(t, "2027-03-01", date.Format(time.DateOnly), cell)
 	}

@@ -12,12 +12,13 @@ import (
 
 func TestBadFileNamesEveryRowAndCause(t *testing.T) {
 	f := setUp(t, 0)
-	_, err := f.previewFile("code,expires_on\nAB-12,\nab12,\nコード１,\nCD34,03/04/2028\nEF56,2027-01-21\n")
+	_, err := f.previewFile("code,expires_on\nAB-12,\nab12,\nコード１,\nCD34,03/04/2028\nEF56,2027-01-21\nTotal,\n")
 	assert.Equal(t, csvimport.Errors{
 		{Row: 3, Column: "code", Cause: exchange.RepeatedCode},
 		{Row: 4, Column: "code", Cause: exchange.InvalidCode},
 		{Row: 5, Column: "expires_on", Cause: csvimport.InvalidDate},
 		{Row: 6, Column: "expires_on", Cause: exchange.ExpiredCode},
+		{Row: 7, Column: "code", Cause: exchange.TotalRow},
 	}, err)
 }
 

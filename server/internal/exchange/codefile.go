@@ -2,6 +2,7 @@ package exchange
 
 import (
 	"io"
+	"regexp"
 	"time"
 
 	"sanpoint.app/server/internal/csvimport"
@@ -13,6 +14,7 @@ const (
 	InvalidCode  csvimport.Cause = "invalid_gift_code"
 	RepeatedCode csvimport.Cause = "repeated_gift_code"
 	KnownCode    csvimport.Cause = "known_gift_code"
+	TotalRow     csvimport.Cause = "total_row"
 	ExpiredCode  csvimport.Cause = "expired_gift_code"
 )
 
@@ -32,6 +34,9 @@ var codeFileColumns = []csvimport.Column{
 	}},
 }
 
+// totalLabelPattern matches the label of a sum below the codes, which would otherwise pass for a code.
+var totalLabelPattern = regexp.MustCompile(`(?i)^(grand total|subtotal|total|sum|合計|小計)($|[ :])`)
+
 // FileCode is a code with its line number in the imported file.
 type FileCode struct {
 	Code
@@ -50,9 +55,12 @@ func readCodeFile(file io.Reader, encoding csvimport.Encoding, defaultExpiresOn 
 	for index, row := range rows {
 		code := Code{Value: row.Cells[codeColumn], ExpiresOn: defaultExpiresOn}
 		normalized := typedcode.Normalize(code.Value)
-		if !isValidCode(code.Value) {
+		switch {
+		case totalLabelPattern.MatchString(code.Value):
+			faults.Add(row, codeColumn, TotalRow)
+		case !isValidCode(code.Value):
 			faults.Add(row, codeColumn, InvalidCode)
-		} else if isSeen[normalized] {
+		case isSeen[normalized]:
 			faults.Add(row, codeColumn, RepeatedCode)
 		}
 		isSeen[normalized] = true

@@ -1,5 +1,5 @@
 {{define "title"}}{{t "nav.exchanges"}}{{end}}
-{{define "subtitle"}}{{t "exchanges.subtitle"}}{{end}}
+{{define "subtitle"}}{{if .Data.CanSelect}}{{t "exchanges.subtitle"}}{{else}}{{t "exchanges.newestFirst"}}{{end}}{{end}}
 
 {{define "content"}}
 {{$filter := .Data.Filter}}
