@@ -8,7 +8,7 @@ import { getDatabaseUrl } from '../../dev/addresses';
 import { startTime } from '../../dev/testing/sampleData';
 import { getFiscalYear } from '../../src/models/points';
 
-async function runSql<Row extends pg.QueryResultRow>(
+export async function runSql<Row extends pg.QueryResultRow>(
   databaseName: string,
   text: string,
   values: unknown[] = [],
@@ -108,6 +108,16 @@ export class TestServer {
 
   async runJob(name: string): Promise<void> {
     await this.send('POST', `/dev/jobs/${name}`);
+  }
+
+  /** Returns the link in the newest mail to staff. */
+  async getLatestMailLink(): Promise<string> {
+    const messages = await this.send<{ Body: string }[] | null>('GET', '/dev/mail');
+    const link = messages?.at(-1)?.Body.match(/^http\S+$/m)?.[0];
+    if (!link) {
+      throw new Error('no mail with a link has been sent');
+    }
+    return link;
   }
 
   async grantPoints(
