@@ -49,6 +49,7 @@ func LoadDemo(ctx context.Context, services *services.Services, clock *standin.C
 		d.loadHealthRecords,
 		d.loadWalks,
 		d.loadNotices,
+		d.loadRollups,
 	}
 	for _, load := range steps {
 		if err := load(ctx); err != nil {

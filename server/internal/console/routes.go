@@ -15,6 +15,7 @@ func (c *console) listRoutes() []route {
 		c.listMallRoutes(),
 		c.listNoticeRoutes(),
 		c.listProgramRoutes(),
+		c.listReportRoutes(),
 		c.listStaffRoutes(),
 	)
 }

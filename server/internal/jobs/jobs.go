@@ -23,6 +23,7 @@ func List(services *services.Services) []Job {
 		{Name: "award-step-points", Schedule: "* * * * *", Run: services.Activity.AwardStepPoints},
 		{Name: "publish-due-notices", Schedule: "* * * * *", Run: services.Notice.PublishDue},
 		{Name: "rebuild-ranking", Schedule: "*/15 * * * *", Run: services.Ranking.Rebuild},
+		{Name: "refresh-reports", Schedule: "7 * * * *", Run: services.Report.Refresh},
 		{Name: "send-staff-links", Schedule: "@every 10s", Run: services.Staff.SendLinks},
 		{Name: "send-staff-digests", Schedule: "*/10 * * * *", Run: services.Staff.SendDigests},
 		{Name: "delete-expired-staff-sessions", Schedule: "35 * * * *", Run: services.Staff.DeleteExpired},

@@ -25,6 +25,7 @@ import (
 	"sanpoint.app/server/internal/program"
 	"sanpoint.app/server/internal/ranking"
 	"sanpoint.app/server/internal/ratelimit"
+	"sanpoint.app/server/internal/report"
 	"sanpoint.app/server/internal/staff"
 	"sanpoint.app/server/internal/walk"
 )
@@ -59,6 +60,7 @@ type Services struct {
 	Profile      *profile.Service
 	Program      *program.Service
 	Ranking      *ranking.Service
+	Report       *report.Service
 	Settings     *program.Settings
 	Staff        *staff.Service
 	Walk         *walk.Service
@@ -68,6 +70,7 @@ type Services struct {
 func New(dependencies Dependencies) *Services {
 	database, clock, settings := dependencies.Database, dependencies.Clock, dependencies.Config
 	limiter := ratelimit.NewLimiter(database, clock, settings.HashKey)
+	rankingService := ranking.NewService(database, clock)
 	exchanges := exchange.NewService(database, clock, settings.EncryptionKeys, settings.HashKey)
 	return &Services{
 		Dependencies: dependencies,
@@ -87,7 +90,8 @@ func New(dependencies Dependencies) *Services {
 		Participant:  participant.NewService(database, clock),
 		Profile:      profile.NewService(database, clock),
 		Program:      program.NewService(database),
-		Ranking:      ranking.NewService(database, clock),
+		Ranking:      rankingService,
+		Report:       report.NewService(database, clock, rankingService),
 		Settings:     program.NewSettings(database, clock),
 		Staff:        staff.NewService(database, clock, limiter, exchanges, dependencies.Mail, settings.HashKey, settings.PublicURL),
 		Walk:         walk.NewService(database, clock, limiter),
