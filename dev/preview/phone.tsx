@@ -34,5 +34,5 @@ applyLanguage();
 services.i18n.on('languageChanged', applyLanguage);
 
 createRoot(document.getElementById('root') as HTMLElement).render(
-  <App services={services} views={createStandInViews()} />,
+  <App services={services} views={createStandInViews(phone)} />,
 );

@@ -32,6 +32,9 @@ export interface PhoneState {
   isSecureStorageReadable: boolean;
   pedometer: PedometerReading;
   clipboardText: string;
+  hasCamera: boolean;
+  /** Empty while the camera sees no QR code. */
+  qrPayloadInView: string;
   /** The notification tray, newest first. */
   notifications: LocalNotification[];
   scheduledNotifications: (LocalNotification & { delayMs: number })[];
@@ -74,6 +77,8 @@ export function createPhone(overrides: Partial<PhoneState> = {}): Phone {
     isSecureStorageReadable: true,
     pedometer: { totalSteps: 0, counterId: 'boot-1' },
     clipboardText: '',
+    hasCamera: true,
+    qrPayloadInView: '',
     notifications: [],
     scheduledNotifications: [],
     usesFakePush: true,

@@ -12,8 +12,10 @@ const initialMetrics = {
 };
 
 /** Renders the whole app, so that a test reaches a screen the way a resident does. */
-export function renderApp({ services }: TestPhone): void {
-  render(<App services={services} views={createStandInViews()} initialMetrics={initialMetrics} />);
+export function renderApp({ services, phone }: TestPhone): void {
+  render(
+    <App services={services} views={createStandInViews(phone)} initialMetrics={initialMetrics} />,
+  );
 }
 
 export async function press(

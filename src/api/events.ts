@@ -12,5 +12,8 @@ export function getEvent(api: ApiClient, eventId: string) {
 
 export function checkIn(api: ApiClient, { eventId, code }: CheckinCode, idempotencyKey: string) {
   const data: Schemas['CheckinRequest'] = { code };
-  return api.send<Schemas['Checkin']>('POST', `/events/${eventId}/checkin`, { data, idempotencyKey });
+  return api.send<Schemas['Checkin']>('POST', `/events/${eventId}/checkin`, {
+    data,
+    idempotencyKey,
+  });
 }

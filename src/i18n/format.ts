@@ -9,6 +9,8 @@ const patterns = {
   dayMonth: { en: 'D MMMM', ja: 'M月D日' },
   weekdayDayMonth: { en: 'dddd D MMMM', ja: 'M月D日（ddd）' },
   monthYear: { en: 'MMMM YYYY', ja: 'YYYY年M月' },
+  shortMonth: { en: 'MMM', ja: 'M月' },
+  day: { en: 'D', ja: 'D' },
   weekday: { en: 'ddd', ja: 'ddd' },
   time: { en: 'H:mm', ja: 'H:mm' },
   dayMonthTime: { en: 'D MMMM, H:mm', ja: 'M月D日 H:mm' },

@@ -13,7 +13,9 @@ async function checkInAndLoseResponse(testPhone: TestPhone) {
     response.removeHeader('X-Server-Time');
     void respond();
   });
-  await expect(submitCheckin(testPhone.getAccount(), checkinCode)).rejects.toMatchObject({ code: 'no_response' });
+  await expect(submitCheckin(testPhone.getAccount(), checkinCode)).rejects.toMatchObject({
+    code: 'no_response',
+  });
   testPhone.backend.intercept(undefined);
   return checkinCode;
 }
@@ -39,7 +41,9 @@ test('a lost response does not swallow the check-in to the next event', async ()
 test('a check-in that failed offline is not sent later', async () => {
   const testPhone = await createRegisteredPhone();
   testPhone.phone.setState({ isOnline: false });
-  await expect(submitCheckin(testPhone.getAccount(), addEventCode(testPhone))).rejects.toMatchObject({ code: 'offline' });
+  await expect(
+    submitCheckin(testPhone.getAccount(), addEventCode(testPhone)),
+  ).rejects.toMatchObject({ code: 'offline' });
   testPhone.phone.setState({ isOnline: true });
 
   const checkin = await submitCheckin(testPhone.getAccount(), addEventCode(testPhone));

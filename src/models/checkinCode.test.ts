@@ -16,9 +16,12 @@ test.each([
   expect(parseQrPayload(payload)).toBeUndefined();
 });
 
-test.each(['042211', '042 211', ' 042-211 ', '０４２　２１１', '０４２ー２１１'])('reads %p as 042211', code => {
-  expect(typedCodeSchema.parse({ eventId, code }).code).toBe('042211');
-});
+test.each(['042211', '042 211', ' 042-211 ', '０４２　２１１', '０４２ー２１１'])(
+  'reads %p as 042211',
+  code => {
+    expect(typedCodeSchema.parse({ eventId, code }).code).toBe('042211');
+  },
+);
 
 test.each(['', '04221', '0422110', 'O42211'])('refuses the typed code %p', code => {
   expect(typedCodeSchema.safeParse({ eventId, code }).success).toBe(false);

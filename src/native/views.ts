@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { QrScannerProps } from './qrScanner';
 import type { RouteMapProps } from './routeMap';
 
 export interface DatePickerProps {
@@ -16,6 +17,7 @@ export interface DatePickerProps {
 export interface NativeViews {
   /** Shows the platform's calendar for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
+  QrScanner: ComponentType<QrScannerProps>;
   /** Absent in a build without a Google Maps key. */
   RouteMap?: ComponentType<RouteMapProps>;
 }

@@ -2,6 +2,10 @@ import { GradientScreen } from '../components/layout/GradientScreen';
 import { QueryFallback } from '../components/QueryState';
 import { useProfileQuery } from '../hooks/profileQueries';
 import { useServices } from '../hooks/services';
+import { CheckinScreen } from '../screens/events/CheckinScreen';
+import { EventScreen } from '../screens/events/EventScreen';
+import { EventsScreen } from '../screens/events/EventsScreen';
+import { MemberCardScreen } from '../screens/events/MemberCardScreen';
 import { UnsentChangesScreen } from '../screens/home/UnsentChangesScreen';
 import { NoticeScreen } from '../screens/notices/NoticeScreen';
 import { NoticesScreen } from '../screens/notices/NoticesScreen';
@@ -32,6 +36,10 @@ export function ResidentNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Permissions" component={PermissionsScreen} />
       <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
+      <Stack.Screen name="Events" component={EventsScreen} />
+      <Stack.Screen name="Event" component={EventScreen} />
+      <Stack.Screen name="Checkin" component={CheckinScreen} />
+      <Stack.Screen name="MemberCard" component={MemberCardScreen} />
       <Stack.Screen name="Notices" component={NoticesScreen} />
       <Stack.Screen name="Notice" component={NoticeScreen} />
       <Stack.Screen name="WalkingCourse" component={WalkingCourseScreen} />

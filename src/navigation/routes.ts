@@ -24,6 +24,8 @@ export type RootParams = {
   ExchangeDetail: { exchangeId: string };
 
   Events: undefined;
+  Event: { eventId: string };
+  Checkin: { eventId: string } | undefined;
   MemberCard: undefined;
 
   HealthEntry: { recordId: string } | undefined;

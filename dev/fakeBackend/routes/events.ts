@@ -40,7 +40,10 @@ export function addFakeEvent(state: FakeState, fields: Partial<StoredEvent> = {}
 }
 
 function listResidentEvents(state: FakeState, resident: FakeResident): Schemas['Event'][] {
-  return getEvents(state).map(event => ({ ...event, checkedIn: getAttendedIds(resident).has(event.id) }));
+  return getEvents(state).map(event => ({
+    ...event,
+    checkedIn: getAttendedIds(resident).has(event.id),
+  }));
 }
 
 function findEvent(state: FakeState, resident: FakeResident, eventId: string): Schemas['Event'] {
@@ -69,8 +72,18 @@ export const eventRoutes: FakeRoutes = {
     }
     getAttendedIds(resident).add(id);
     resident.pointLines.push(
-      createPointLine({ date: state.getToday(), kind: 'event', amount: event.points, note: event.title }),
+      createPointLine({
+        date: state.getToday(),
+        kind: 'event',
+        amount: event.points,
+        note: event.title,
+      }),
     );
-    return { eventId: id, eventTitle: event.title, points: event.points, balance: getBalance(state, resident) };
+    return {
+      eventId: id,
+      eventTitle: event.title,
+      points: event.points,
+      balance: getBalance(state, resident),
+    };
   },
 };

@@ -1,5 +1,6 @@
 import type { FakeRoutes } from '../routeTypes';
 import { activityRoutes } from './activity';
+import { eventRoutes } from './events';
 import { noticeRoutes } from './notices';
 import { pointRoutes } from './points';
 import { profileRoutes } from './profile';
@@ -7,6 +8,7 @@ import { walkRoutes } from './walks';
 
 export const routes: FakeRoutes = {
   ...activityRoutes,
+  ...eventRoutes,
   ...noticeRoutes,
   ...pointRoutes,
   ...profileRoutes,

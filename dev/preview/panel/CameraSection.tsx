@@ -10,9 +10,14 @@ export function CameraSection({ phone }: SectionProps) {
       <PhoneToggle phone={phone} name="hasCamera" label="Camera present" />
       <label>
         QR code in view
-        <input value={payload} onChange={event => phone.setState({ qrPayloadInView: event.target.value })} />
+        <input
+          value={payload}
+          onChange={event => phone.setState({ qrPayloadInView: event.target.value })}
+        />
       </label>
-      <p>sanpoint:checkin:EVENT_ID:DIGITS, from the address and the digits of a poster in the console</p>
+      <p>
+        sanpoint:checkin:EVENT_ID:DIGITS, from the address and the digits of a poster in the console
+      </p>
     </fieldset>
   );
 }

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import { AccountSection } from './AccountSection';
+import { CameraSection } from './CameraSection';
 import { DateSection } from './DateSection';
 import { GpsSection } from './GpsSection';
 import { NotificationSection } from './NotificationSection';
@@ -16,6 +17,7 @@ const sections = [
   AccountSection,
   StepSection,
   GpsSection,
+  CameraSection,
   NotificationSection,
   PhoneSection,
   PermissionSection,

@@ -16,7 +16,8 @@ async function openCheckin(overrides: Partial<PhoneState> = {}) {
   await press('Check in');
   const pointCamera = (qrPayloadInView = `sanpoint:checkin:${event.id}:${fakeCheckinCode}`) =>
     testPhone.phone.setState({ qrPayloadInView });
-  const countCheckinRequests = () => testPhone.backend.requestLog.filter(line => line.endsWith('/checkin')).length;
+  const countCheckinRequests = () =>
+    testPhone.backend.requestLog.filter(line => line.endsWith('/checkin')).length;
   return { ...testPhone, pointCamera, countCheckinRequests };
 }
 
@@ -82,7 +83,9 @@ test('the camera permission is requested at the first scan', async () => {
 });
 
 test('a denied camera offers Settings', async () => {
-  const { phone } = await openCheckin({ permissions: { ...allPermissionsGranted, camera: 'denied' } });
+  const { phone } = await openCheckin({
+    permissions: { ...allPermissionsGranted, camera: 'denied' },
+  });
   await press('Open Settings');
   expect(phone.getState().settingsOpenCount).toBe(1);
 });

@@ -46,7 +46,11 @@ export function CheckinScreen({ navigation, route }: ScreenProps<'Checkin'>) {
       {method === 'scan' ? (
         <ScanPanel isPaused={!checkin.isIdle} isPending={checkin.isPending} onScan={submit} />
       ) : (
-        <TypedCodeForm eventId={route.params?.eventId} isPending={checkin.isPending} onSubmit={submit} />
+        <TypedCodeForm
+          eventId={route.params?.eventId}
+          isPending={checkin.isPending}
+          onSubmit={submit}
+        />
       )}
       <RowCard>
         <ListRow
@@ -57,7 +61,13 @@ export function CheckinScreen({ navigation, route }: ScreenProps<'Checkin'>) {
         />
       </RowCard>
       {checkin.data && <CheckinSuccessSheet checkin={checkin.data} onClose={navigation.goBack} />}
-      {checkin.error && <CheckinErrorSheet error={checkin.error} onRetry={allowNextCode} onLeave={navigation.goBack} />}
+      {checkin.error && (
+        <CheckinErrorSheet
+          error={checkin.error}
+          onRetry={allowNextCode}
+          onLeave={navigation.goBack}
+        />
+      )}
     </StackScreen>
   );
 }

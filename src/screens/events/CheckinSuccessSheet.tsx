@@ -10,7 +10,13 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { useFormatter } from '../../hooks/clock';
 
-export function CheckinSuccessSheet({ checkin, onClose }: { checkin: Schemas['Checkin']; onClose(): void }) {
+export function CheckinSuccessSheet({
+  checkin,
+  onClose,
+}: {
+  checkin: Schemas['Checkin'];
+  onClose(): void;
+}) {
   const { t } = useTranslation(['events', 'common']);
   const { formatSignedNumber } = useFormatter();
   // Reanimated skips the spring when the phone asks for reduced motion.
@@ -19,7 +25,14 @@ export function CheckinSuccessSheet({ checkin, onClose }: { checkin: Schemas['Ch
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   return (
-    <Sheet isVisible onClose={onClose} icon={CircleCheck} tone="success" title={t('success.title')} message={checkin.eventTitle}>
+    <Sheet
+      isVisible
+      onClose={onClose}
+      icon={CircleCheck}
+      tone="success"
+      title={t('success.title')}
+      message={checkin.eventTitle}
+    >
       <View accessible className="mb-2 items-center gap-1 rounded-card bg-primaryContainer p-4">
         <Animated.View style={animatedStyle}>
           <View className="flex-row flex-wrap items-baseline justify-center gap-x-2">
@@ -31,7 +44,9 @@ export function CheckinSuccessSheet({ checkin, onClose }: { checkin: Schemas['Ch
             </AppText>
           </View>
         </Animated.View>
-        <AppText className="text-center">{t('success.balance', { count: checkin.balance })}</AppText>
+        <AppText className="text-center">
+          {t('success.balance', { count: checkin.balance })}
+        </AppText>
       </View>
       <Button label={t('common:done')} onPress={onClose} />
     </Sheet>

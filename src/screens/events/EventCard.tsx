@@ -22,7 +22,10 @@ function DateTile({ instant, status }: { instant: string; status: EventStatus })
       ? ({ background: 'bg-primary', tone: 'onPrimary' } as const)
       : ({ background: 'bg-primaryContainer', tone: 'primary' } as const);
   return (
-    <View aria-hidden className={`min-w-14 items-center self-start rounded-control p-2 ${background}`}>
+    <View
+      aria-hidden
+      className={`min-w-14 items-center self-start rounded-control p-2 ${background}`}
+    >
       <AppText variant="caption" weight="medium" tone={tone} maxFontSizeMultiplier={1}>
         {formatInstant(instant, 'shortMonth')}
       </AppText>

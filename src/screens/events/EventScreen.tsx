@@ -23,7 +23,7 @@ function EventDetails({ event, status }: { event: Schemas['Event']; status: Even
   return (
     <>
       <Card className="gap-3">
-        {event.imageId !== undefined && <ServerImage imageId={event.imageId} />}
+        {event.imageId !== undefined && <ServerImage imageId={event.imageId} label={event.title} />}
         <AppText role="heading" variant="title">
           {event.title}
         </AppText>
@@ -53,12 +53,20 @@ export function EventScreen({ navigation, route }: ScreenProps<'Event'>) {
       onRefresh={eventQuery.refetch}
       footer={
         status === 'open' && (
-          <Button label={t('checkIn')} icon={ScanLine} onPress={() => navigation.navigate('Checkin', { eventId })} />
+          <Button
+            label={t('checkIn')}
+            icon={ScanLine}
+            onPress={() => navigation.navigate('Checkin', { eventId })}
+          />
         )
       }
     >
       <StaleDataBanner query={eventQuery} />
-      {event && status ? <EventDetails event={event} status={status} /> : <QueryFallback query={eventQuery} />}
+      {event && status ? (
+        <EventDetails event={event} status={status} />
+      ) : (
+        <QueryFallback query={eventQuery} />
+      )}
     </StackScreen>
   );
 }

@@ -28,7 +28,13 @@ export function EventsScreen({ navigation }: ScreenProps<'Events'>) {
   return (
     <StackFrame
       title={t('title')}
-      footer={<Button label={t('checkIn')} icon={ScanLine} onPress={() => navigation.navigate('Checkin')} />}
+      footer={
+        <Button
+          label={t('checkIn')}
+          icon={ScanLine}
+          onPress={() => navigation.navigate('Checkin')}
+        />
+      }
     >
       <FlatList
         data={events}
@@ -38,7 +44,11 @@ export function EventsScreen({ navigation }: ScreenProps<'Events'>) {
         ListHeaderComponent={<StaleDataBanner query={eventsQuery} />}
         ListEmptyComponent={
           eventsQuery.data ? (
-            <EmptyState icon={CalendarCheck} title={t('empty.title')} message={t('empty.message')} />
+            <EmptyState
+              icon={CalendarCheck}
+              title={t('empty.title')}
+              message={t('empty.message')}
+            />
           ) : (
             <QueryFallback query={eventsQuery} />
           )
@@ -46,7 +56,11 @@ export function EventsScreen({ navigation }: ScreenProps<'Events'>) {
         renderItem={({ item: event, index }) => (
           <View className="gap-2.5">
             {(index === 0 || index === startedCount) && (
-              <AppText role="heading" variant="heading" className={`px-3 ${index > 0 ? 'pt-2' : ''}`}>
+              <AppText
+                role="heading"
+                variant="heading"
+                className={`px-3 ${index > 0 ? 'pt-2' : ''}`}
+              >
                 {t(index < startedCount ? 'sections.started' : 'sections.upcoming')}
               </AppText>
             )}

@@ -23,7 +23,12 @@ function NumberQrCode({ digits }: { digits: string }) {
   const { t } = useTranslation('events');
   const { path, moduleCount } = createQrPath(digits);
   return (
-    <View accessible role="img" aria-label={t('memberCard.qrCode')} className="rounded-card bg-white">
+    <View
+      accessible
+      role="img"
+      aria-label={t('memberCard.qrCode')}
+      className="rounded-card bg-white"
+    >
       <Svg width={qrSize} height={qrSize} viewBox={`0 0 ${moduleCount} ${moduleCount}`}>
         <Path d={path} fill="black" />
       </Svg>
@@ -37,7 +42,9 @@ export function MemberCardScreen() {
   const { nickname, participantNumber, municipalityName, suspended } = useProfile();
   return (
     <StackScreen title={t('memberCard.title')}>
-      {suspended && <Banner icon={CircleAlert} {...t('common:errors.suspended', { returnObjects: true })} />}
+      {suspended && (
+        <Banner icon={CircleAlert} {...t('common:errors.suspended', { returnObjects: true })} />
+      )}
       <View className="overflow-hidden rounded-card bg-surface">
         <View accessible className="gap-1 bg-primary p-5">
           <AppText tone="onPrimary">
@@ -64,8 +71,16 @@ export function MemberCardScreen() {
         </View>
       </View>
       <RowCard>
-        <ListRow icon={Stethoscope} title={t('memberCard.use.title')} subtitle={t('memberCard.use.message')} />
-        <ListRow icon={Sun} title={t('memberCard.brightness.title')} subtitle={t('memberCard.brightness.message')} />
+        <ListRow
+          icon={Stethoscope}
+          title={t('memberCard.use.title')}
+          subtitle={t('memberCard.use.message')}
+        />
+        <ListRow
+          icon={Sun}
+          title={t('memberCard.brightness.title')}
+          subtitle={t('memberCard.brightness.message')}
+        />
       </RowCard>
     </StackScreen>
   );

@@ -20,16 +20,30 @@ export function ScanPanel(props: Omit<ViewfinderProps, 'onCameraError'>) {
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
   if (!isOnline) {
-    return <EmptyState icon={WifiOff} tone="warning" {...t('common:errors.connection', { returnObjects: true })} />;
+    return (
+      <EmptyState
+        icon={WifiOff}
+        tone="warning"
+        {...t('common:errors.connection', { returnObjects: true })}
+      />
+    );
   }
   if (permission === undefined) {
     return <SkeletonRows />;
   }
   if (permission === 'unavailable' || hasCameraFailed) {
     return (
-      <EmptyState icon={CameraOff} tone="warning" {...t('camera.unavailable', { returnObjects: true })}>
+      <EmptyState
+        icon={CameraOff}
+        tone="warning"
+        {...t('camera.unavailable', { returnObjects: true })}
+      >
         {hasCameraFailed && (
-          <Button label={t('common:tryAgain')} variant="secondary" onPress={() => setHasCameraFailed(false)} />
+          <Button
+            label={t('common:tryAgain')}
+            variant="secondary"
+            onPress={() => setHasCameraFailed(false)}
+          />
         )}
       </EmptyState>
     );

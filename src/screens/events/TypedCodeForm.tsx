@@ -23,7 +23,11 @@ interface TypedCodeFormProps {
   onSubmit(checkinCode: CheckinCode): void;
 }
 
-function CodeFields({ events, isPending, onSubmit }: TypedCodeFormProps & { events: Schemas['Event'][] }) {
+function CodeFields({
+  events,
+  isPending,
+  onSubmit,
+}: TypedCodeFormProps & { events: Schemas['Event'][] }) {
   const { t } = useTranslation('events');
   const onlyEventId = events.length === 1 ? events[0]?.id : undefined;
   const { control, handleSubmit } = useForm<CheckinCode>({
@@ -42,7 +46,11 @@ function CodeFields({ events, isPending, onSubmit }: TypedCodeFormProps & { even
       <Field label={t('event')} error={eventId.fieldState.error && t('typed.eventError')}>
         <ChoiceList
           label={t('event')}
-          choices={events.map(({ id, title, venue }) => ({ value: id, label: title, description: venue }))}
+          choices={events.map(({ id, title, venue }) => ({
+            value: id,
+            label: title,
+            description: venue,
+          }))}
           value={eventId.field.value}
           onChange={eventId.field.onChange}
         />
@@ -72,7 +80,9 @@ export function TypedCodeForm(props: TypedCodeFormProps) {
     return <QueryFallback query={eventsQuery} />;
   }
   const events = eventsQuery.data.events.filter(event =>
-    props.eventId ? event.id === props.eventId : !event.cancelled && hasStarted(event, nowMs) && !hasEnded(event, nowMs),
+    props.eventId
+      ? event.id === props.eventId
+      : !event.cancelled && hasStarted(event, nowMs) && !hasEnded(event, nowMs),
   );
   if (events.length === 0) {
     return <EmptyState icon={CalendarCheck} {...t('typed.noEvent', { returnObjects: true })} />;

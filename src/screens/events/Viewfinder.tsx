@@ -16,7 +16,8 @@ export interface ViewfinderProps {
   onCameraError(): void;
 }
 
-const cornersPath = 'M18 32v-8a6 6 0 0 1 6-6h8 M68 18h8a6 6 0 0 1 6 6v8 M82 68v8a6 6 0 0 1-6 6h-8 M32 82h-8a6 6 0 0 1-6-6v-8';
+const cornersPath =
+  'M18 32v-8a6 6 0 0 1 6-6h8 M68 18h8a6 6 0 0 1 6 6v8 M82 68v8a6 6 0 0 1-6 6h-8 M32 82h-8a6 6 0 0 1-6-6v-8';
 
 export function Viewfinder({ isPaused, isPending, onScan, onCameraError }: ViewfinderProps) {
   const { t } = useTranslation('events');
@@ -38,11 +39,28 @@ export function Viewfinder({ isPaused, isPending, onScan, onCameraError }: Viewf
   return (
     <Card className="gap-4">
       <View className="aspect-square overflow-hidden rounded-control bg-black">
-        <QrScanner isActive={isForeground && isFocused && !isPaused} onScan={handleScan} onError={onCameraError} />
+        <QrScanner
+          isActive={isForeground && isFocused && !isPaused}
+          onScan={handleScan}
+          onError={onCameraError}
+        />
         <View aria-hidden className="pointer-events-none absolute inset-0">
           <Svg width="100%" height="100%" viewBox="0 0 100 100">
-            <Path d={cornersPath} fill="none" stroke="black" strokeOpacity={0.3} strokeWidth={2.6} strokeLinecap="round" />
-            <Path d={cornersPath} fill="none" stroke="white" strokeWidth={1.6} strokeLinecap="round" />
+            <Path
+              d={cornersPath}
+              fill="none"
+              stroke="black"
+              strokeOpacity={0.3}
+              strokeWidth={2.6}
+              strokeLinecap="round"
+            />
+            <Path
+              d={cornersPath}
+              fill="none"
+              stroke="white"
+              strokeWidth={1.6}
+              strokeLinecap="round"
+            />
           </Svg>
         </View>
         {isPending && (
@@ -51,7 +69,12 @@ export function Viewfinder({ isPaused, isPending, onScan, onCameraError }: Viewf
           </View>
         )}
       </View>
-      <AppText aria-live="polite" weight="medium" tone={hasSeenOtherCode ? 'warning' : 'text'} className="text-center">
+      <AppText
+        aria-live="polite"
+        weight="medium"
+        tone={hasSeenOtherCode ? 'warning' : 'text'}
+        className="text-center"
+      >
         {t(`scan.${isPending ? 'pending' : idleHint}`)}
       </AppText>
     </Card>

@@ -53,7 +53,10 @@ function runDisplay(display) {
     }
   }
 
-  setInterval(() => (countdown.value = Math.max(0, rotatesAt - performance.now())), COUNTDOWN_INTERVAL_MS);
+  setInterval(
+    () => (countdown.value = Math.max(0, rotatesAt - performance.now())),
+    COUNTDOWN_INTERVAL_MS,
+  );
   refreshCode();
 }
 
