@@ -6,6 +6,9 @@ import { CheckinScreen } from '../screens/events/CheckinScreen';
 import { EventScreen } from '../screens/events/EventScreen';
 import { EventsScreen } from '../screens/events/EventsScreen';
 import { MemberCardScreen } from '../screens/events/MemberCardScreen';
+import { ExchangeDetailScreen } from '../screens/exchange/ExchangeDetailScreen';
+import { ExchangeScreen } from '../screens/exchange/ExchangeScreen';
+import { ExchangesScreen } from '../screens/exchange/ExchangesScreen';
 import { UnsentChangesScreen } from '../screens/home/UnsentChangesScreen';
 import { NoticeScreen } from '../screens/notices/NoticeScreen';
 import { NoticesScreen } from '../screens/notices/NoticesScreen';
@@ -46,6 +49,9 @@ export function ResidentNavigator() {
       <Stack.Screen name="MallWalking" component={MallWalkingScreen} />
       <Stack.Screen name="WalkHistory" component={WalkHistoryScreen} />
       <Stack.Screen name="WalkDetail" component={WalkDetailScreen} />
+      <Stack.Screen name="Exchange" component={ExchangeScreen} />
+      <Stack.Screen name="Exchanges" component={ExchangesScreen} />
+      <Stack.Screen name="ExchangeDetail" component={ExchangeDetailScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import type { FakeRoutes } from '../routeTypes';
 import { activityRoutes } from './activity';
 import { eventRoutes } from './events';
+import { exchangeRoutes } from './exchanges';
 import { noticeRoutes } from './notices';
 import { pointRoutes } from './points';
 import { profileRoutes } from './profile';
@@ -8,6 +9,7 @@ import { walkRoutes } from './walks';
 
 export const routes: FakeRoutes = {
   ...activityRoutes,
+  ...exchangeRoutes,
   ...eventRoutes,
   ...noticeRoutes,
   ...pointRoutes,
