@@ -6,6 +6,6 @@ module.exports = {
   testTimeout: 60_000,
   transform: { '^.+\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|nativewind|lucide-react-native|uuid|standard-navigation|yaml))',
+    'node_modules/(?!(@?react-native|@react-navigation|@notifee|nativewind|lucide-react-native|uuid|standard-navigation|yaml))',
   ],
 };

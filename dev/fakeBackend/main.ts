@@ -1,4 +1,5 @@
 import { addFakeEvent } from './routes/events';
+import { publishNotice } from './routes/notices';
 import { startFakeBackend } from './server';
 
 void startFakeBackend(8080).then(({ url, state }) => {

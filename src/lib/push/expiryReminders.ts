@@ -35,20 +35,17 @@ export function createExpiryReminders(options: ExpiryReminderOptions) {
       return;
     }
     const rewardOptions = await queryClient.ensureQueryData(createRewardOptionsQuery(api));
-    await Promise.all(
-      reminderDayCounts.map(daysLeft => notifier.cancel(formatReminderId(daysLeft))),
-    );
     if (isStopped) {
+      return;
+    }
+    // Cancelling also removes a reminder that is showing, so it is not done before every schedule.
+    if (!rewardOptions.some(option => option.pointsPerUnit <= summary.balance)) {
+      await Promise.all(reminderDayCounts.map(formatReminderId).map(id => notifier.cancel(id)));
       return;
     }
     const utcOffsetMinutes = clock.getUtcOffsetMinutes();
     const { formatDate } = createFormatter(i18n.language === 'ja' ? 'ja' : 'en', utcOffsetMinutes);
-    const reminders = planExpiryReminders({
-      summary,
-      rewardOptions,
-      nowMs: clock.now(),
-      utcOffsetMinutes,
-    });
+    const reminders = planExpiryReminders(summary.expiresOn, clock.now(), utcOffsetMinutes);
     for (const { daysLeft, delayMs } of reminders) {
       await notifier.schedule(
         {

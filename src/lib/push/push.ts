@@ -15,8 +15,6 @@ import { createAnnouncer } from './announcer';
 import { createExpiryReminders } from './expiryReminders';
 import { staleQueriesByMessage } from './staleQueries';
 
-const sentTokenKey = 'sent-push-token';
-
 interface PushOptions {
   api: ApiClient;
   sessionToken: string;
@@ -30,18 +28,18 @@ interface PushOptions {
 
 /** Turns one account's live messages into refetches and notifications. */
 export function createPush({ sessionToken, device, ...options }: PushOptions) {
-  const { api, storage, queryClient } = options;
+  const { api, queryClient } = options;
   const { notifier } = device;
   const gateway = device.createPushGateway(device, sessionToken);
   const announcer = createAnnouncer({ ...options, notifier });
   const expiryReminders = createExpiryReminders({ ...options, notifier });
   const refetchTimers = new Set<ReturnType<typeof setTimeout>>();
+  let isTokenSent = false;
 
   async function sendPushToken() {
-    const token = await gateway.register();
-    if (token !== (await storage.getItem(sentTokenKey))) {
-      await updatePushToken(api, { token, platform: device.platform });
-      await storage.setItem(sentTokenKey, token);
+    if (!isTokenSent) {
+      await updatePushToken(api, { token: await gateway.register(), platform: device.platform });
+      isTokenSent = true;
     }
   }
 
