@@ -113,6 +113,8 @@ func (c accessCheck) run(t *testing.T) {
 		require.Less(t, result.Code, http.StatusBadRequest, result.getText("main"))
 		assert.NotContains(t, result.Header().Get("Location"), "/console/sign-in?")
 		assert.Contains(t, result.Body.String(), c.privateText)
+		assert.Zero(t, c.fixture.QueryInt("SELECT count(*) FROM audit_entries WHERE 'audit.action.' || action <> ALL($1)", readMessageIDs(t, "en")),
+			"audit entries whose action has no message")
 	})
 }
 

@@ -74,13 +74,18 @@ func (r *request) redirect(target, flashID string, arguments ...any) error {
 		}
 		r.setCookie(flashCookie, text, flashLifetime)
 	}
+	// The next page must show the municipality that was written to.
+	if r.actor.Role == audit.Admin {
+		r.setCookie(municipalityCookie, r.municipality, preferenceLifetime)
+	}
 	http.Redirect(r.writer, r.Request, target, http.StatusSeeOther)
 	return nil
 }
 
-// getReferringURL returns the console page that the request came from.
+// getReferringURL returns the console page that the request came from. After a
+// refused form, the Referer is that form's action, so the page sends its own address.
 func (r *request) getReferringURL() *url.URL {
-	return parseConsoleURL(r.Referer())
+	return parseConsoleURL(cmp.Or(r.form.getText("pageURL"), r.Referer()))
 }
 
 // getReturnURL returns the page to come back to after signing in.

@@ -52,7 +52,7 @@ func (c *console) chooseLanguage(r *request) error {
 // chooseMunicipality returns to the top of the section, because the page itself
 // may show a record of the other municipality.
 func (c *console) chooseMunicipality(r *request) error {
-	r.setCookie(municipalityCookie, r.form.getText("municipality"), preferenceLifetime)
+	r.municipality = r.form.getText("municipality")
 	return r.redirect(getSectionPath(r.getReferringURL().Path), "")
 }
 

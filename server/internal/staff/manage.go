@@ -3,6 +3,7 @@ package staff
 import (
 	"context"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -43,9 +44,13 @@ func (s *Service) Update(ctx context.Context, actor audit.Actor, staffID uuid.UU
 		}
 		return audit.Record(ctx, tx, actor, s.clock.Now(), audit.Entry{
 			Action: "staff.change_role", Municipality: member.Municipality, TargetID: staffID.String(),
-			Detail: fmt.Sprintf("%s: %s → %s", member.Email, member.Role, details.Role),
+			Detail: fmt.Sprintf("%s: %s → %s", member.Email, describeAccess(member.Role, member.Municipality), describeAccess(details.Role, details.Municipality)),
 		})
 	})
+}
+
+func describeAccess(role audit.Role, municipality string) string {
+	return strings.TrimSpace(string(role) + " " + municipality)
 }
 
 // SetActive deactivates or reactivates a member. Deactivation ends their sessions and cancels their links.

@@ -12,7 +12,7 @@
   {{range staticURLs "css/*.css"}}<link rel="stylesheet" href="{{.}}">{{end}}
   {{range staticURLs "js/*.js"}}<script type="module" src="{{.}}"></script>{{end}}
 </head>
-<body{{with .Sidebar}} data-municipality="{{.Municipality}}"{{end}}>
+<body data-url="{{.URL.RequestURI}}"{{with .Sidebar}} data-municipality="{{.Municipality}}"{{end}}>
   {{block "body" .}}{{if .Sidebar}}{{template "workspace" .}}{{else}}{{template "gate" .}}{{end}}{{end}}
   <dialog id="confirmation" aria-labelledby="confirmation-title" aria-describedby="confirmation-text">
     <form method="dialog" class="stack">
@@ -60,12 +60,12 @@
     <div class="brand">
       {{template "logo"}}
       <div><strong>{{t "layout.product"}}</strong><span>{{t "layout.console"}}</span></div>
+      {{template "languageSwitch" .}}
     </div>
     <h1>{{template "title" .}}</h1>
     {{template "messages" .}}
     {{template "content" .}}
   </div>
-  {{template "languageSwitch" .}}
 </main>
 {{end}}
 

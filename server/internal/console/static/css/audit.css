@@ -1,1 +1,3 @@
-.audit-filters { grid-template-columns: repeat(auto-fit, minmax(10rem, 1fr)); }
+.audit-filters {
+  grid-template-columns: repeat(auto-fit, minmax(10rem, 1fr));
+}

@@ -45,11 +45,13 @@ document.addEventListener('submit', event => {
   }
 });
 
-// Tells the server which municipality this tab showed; see selectMunicipality in request.go.
+// Tells the server which page and municipality this tab showed; see request.go.
 document.addEventListener('formdata', event => {
-  const { municipality } = document.body.dataset;
-  if (municipality && /** @type {Element} */ (event.target).getAttribute('method') === 'post') {
-    /** @type {FormDataEvent} */ (event).formData.set('pageMunicipality', municipality);
+  const { url = '', municipality = '' } = document.body.dataset;
+  const { formData } = /** @type {FormDataEvent} */ (event);
+  if (/** @type {Element} */ (event.target).getAttribute('method') === 'post') {
+    formData.set('pageURL', url);
+    formData.set('pageMunicipality', municipality);
   }
 });
 

@@ -1,0 +1,93 @@
+@layer base, layout, components;
+
+@layer components {
+  .table-scroll {
+    position: relative;
+    overflow-x: auto;
+    margin: -0.25rem;
+    padding: 0.25rem;
+  }
+  table {
+    width: 100%;
+    border-collapse: collapse;
+  }
+  th,
+  td {
+    padding: 0.6875rem 0.75rem;
+    text-align: left;
+  }
+  th {
+    font-weight: 500;
+  }
+  :is(th, td):first-child {
+    padding-left: 0;
+  }
+  :is(th, td):last-child {
+    padding-right: 0;
+  }
+  thead th {
+    padding-block: 0.5rem;
+    color: var(--text-muted);
+    font-size: 0.875rem;
+    font-weight: 400;
+    white-space: nowrap;
+  }
+  tbody tr,
+  tfoot tr {
+    border-top: 1px solid var(--border);
+  }
+  tbody:first-child tr:first-child {
+    border-top: 0;
+  }
+  tfoot {
+    font-weight: 500;
+  }
+  td small,
+  th small {
+    display: block;
+    font-weight: 400;
+  }
+  .numeric {
+    text-align: right;
+    font-variant-numeric: tabular-nums;
+    white-space: nowrap;
+  }
+  .cell-select {
+    width: 2rem;
+  }
+  .cell-actions {
+    width: 1%;
+    text-align: right;
+    white-space: nowrap;
+  }
+  .cell-actions form {
+    display: inline;
+  }
+  .cell-actions > * {
+    vertical-align: middle;
+  }
+  .cell-actions > * + * {
+    margin-left: 0.375rem;
+  }
+  .pager {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    gap: 1rem;
+    padding-top: 0.75rem;
+  }
+
+  @media (width <= 56rem) {
+    .table-scroll table {
+      min-width: 34rem;
+    }
+  }
+  @media print {
+    .table-scroll {
+      overflow: visible;
+    }
+    tr {
+      break-inside: avoid;
+    }
+  }
+}
