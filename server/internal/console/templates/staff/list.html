@@ -24,7 +24,7 @@
           <td>{{.Email}}</td>
           <td class="nowrap">{{t (print "role." .Role)}}</td>
           <td>{{template "staffStatus" .}}</td>
-          <td class="cell-actions"><a class="button small" href="/console/staff/{{.ID}}">{{t "staff.manage"}}<span class="visually-hidden">: {{.Name}}</span></a></td>
+          <td class="cell-actions"><a class="button small" href="/console/staff/{{.ID}}">{{t "staff.manage"}}<span class="visually-hidden"> {{.Name}}</span></a></td>
         </tr>
         {{end}}
       </tbody>
