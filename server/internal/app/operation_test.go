@@ -103,3 +103,10 @@ func TestShutdownLetsRunningRequestFinish(t *testing.T) {
 	assert.Equal(t, http.StatusCreated, response.StatusCode)
 	assert.NoError(t, group.Wait())
 }
+
+func TestConsoleRequestIsCountedUnderItsOwnRoute(t *testing.T) {
+	t.Parallel()
+	server := newApp(t)
+	sendGet(server.Handler, "/console/static/missing.css")
+	assert.Contains(t, scrapeMetrics(server), `route="GET /console/static/"`)
+}
