@@ -3,6 +3,7 @@ import type { i18n as I18n } from 'i18next';
 import type { ApiClient } from '../api/client';
 import type { Schemas } from '../api/types';
 import type { Device } from '../native/device';
+import { handleSentHealthRecord, isHealthRecordWrite } from './healthRecords';
 import { createOutbox } from './outbox/outbox';
 import { planWrite, type OutboxWrite } from './outbox/writes';
 import { isAllowed, type PermissionService } from './permissions';
@@ -62,6 +63,9 @@ export function createAccount(options: AccountOptions) {
 
   async function handleSentWrite(write: OutboxWrite, response: unknown): Promise<void> {
     applySentWalkWrite(queryClient, write);
+    if (isHealthRecordWrite(write)) {
+      await handleSentHealthRecord(queryClient, outbox, write);
+    }
     if (write.kind === 'uploadActivity') {
       await stepSync.requeueFutureDays(response as Schemas['ActivityUploadResult']);
     }

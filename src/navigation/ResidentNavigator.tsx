@@ -13,6 +13,8 @@ import { UnsentChangesScreen } from '../screens/home/UnsentChangesScreen';
 import { NoticeScreen } from '../screens/notices/NoticeScreen';
 import { NoticesScreen } from '../screens/notices/NoticesScreen';
 import { PermissionsScreen } from '../screens/onboarding/PermissionsScreen';
+import { EditRecordScreen } from '../screens/records/EditRecordScreen';
+import { HealthEntryScreen } from '../screens/records/HealthEntryScreen';
 import { MallWalkingScreen } from '../screens/walks/MallWalkingScreen';
 import { WalkDetailScreen } from '../screens/walks/WalkDetailScreen';
 import { WalkHistoryScreen } from '../screens/walks/WalkHistoryScreen';
@@ -52,6 +54,8 @@ export function ResidentNavigator() {
       <Stack.Screen name="Exchange" component={ExchangeScreen} />
       <Stack.Screen name="Exchanges" component={ExchangesScreen} />
       <Stack.Screen name="ExchangeDetail" component={ExchangeDetailScreen} />
+      <Stack.Screen name="HealthEntry" component={HealthEntryScreen} />
+      <Stack.Screen name="EditHealthRecord" component={EditRecordScreen} />
     </Stack.Navigator>
   );
 }

@@ -40,7 +40,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           isSelected={index === state.index}
           onPress={() => {
             navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-            navigation.navigate(route.name);
+            navigation.navigate(route.name, route.params);
           }}
         />
       ))}

@@ -1,9 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { GraphName } from '../models/records/graphs';
+import type { HealthRecord } from '../models/records/healthRecord';
+
 export type TabParams = {
   Home: undefined;
-  Records: undefined;
+  Records: { graphName?: GraphName; month?: string } | undefined;
   Ranking: undefined;
   Points: undefined;
   More: undefined;
@@ -28,7 +31,9 @@ export type RootParams = {
   Checkin: { eventId: string } | undefined;
   MemberCard: undefined;
 
-  HealthEntry: { recordId: string } | undefined;
+  /** With listMonth, the screen opens on that month's records instead of the form. */
+  HealthEntry: { listMonth: string } | undefined;
+  EditHealthRecord: { record: HealthRecord };
 
   WalkingCourse: undefined;
   MallWalking: undefined;

@@ -2,6 +2,7 @@ import type { FakeRoutes } from '../routeTypes';
 import { activityRoutes } from './activity';
 import { eventRoutes } from './events';
 import { exchangeRoutes } from './exchanges';
+import { healthRecordRoutes } from './healthRecords';
 import { noticeRoutes } from './notices';
 import { pointRoutes } from './points';
 import { profileRoutes } from './profile';
@@ -11,6 +12,7 @@ export const routes: FakeRoutes = {
   ...activityRoutes,
   ...exchangeRoutes,
   ...eventRoutes,
+  ...healthRecordRoutes,
   ...noticeRoutes,
   ...pointRoutes,
   ...profileRoutes,

@@ -2,13 +2,20 @@ import type { QueryKey } from '@tanstack/react-query';
 
 import { uploadActivity } from '../../api/activity';
 import type { ApiClient } from '../../api/client';
+import {
+  createHealthRecord,
+  deleteHealthRecord,
+  updateHealthRecord,
+} from '../../api/healthRecords';
 import { markNoticeRead } from '../../api/notices';
 import type { Schemas } from '../../api/types';
 import { createWalk, deleteWalk } from '../../api/walks';
+import type { HealthRecordWrite } from '../../models/records/healthRecord';
 import { queryRoots } from '../query/roots';
 
 /** A change that is stored on the phone until the server has it. This is a stored format. */
 export type OutboxWrite =
+  | HealthRecordWrite
   | { kind: 'uploadActivity'; days: Schemas['StepCount'][] }
   | { kind: 'markNoticeRead'; noticeId: string }
   | { kind: 'createWalk'; walk: Schemas['Walk'] }
@@ -22,8 +29,19 @@ export interface WritePlan {
   send(api: ApiClient): Promise<unknown>;
 }
 
+const healthRecordSenders = { createHealthRecord, updateHealthRecord, deleteHealthRecord };
+
 export function planWrite(write: OutboxWrite): WritePlan {
   switch (write.kind) {
+    case 'createHealthRecord':
+    case 'updateHealthRecord':
+    case 'deleteHealthRecord':
+      return {
+        recordKey: `healthRecord/${write.record.id}`,
+        // The profile holds the latest weight.
+        staleQueries: [queryRoots.healthRecords, queryRoots.profile],
+        send: api => healthRecordSenders[write.kind](api, write.record),
+      };
     case 'createWalk':
       return {
         recordKey: `walk/${write.walk.id}`,

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -14,6 +15,7 @@ import { StackScreen } from '../../components/layout/StackScreen';
 import { ListRow } from '../../components/ListRow';
 import { useOutboxEntries } from '../../hooks/outbox';
 import { useAccount } from '../../hooks/services';
+import { isHealthRecordWrite } from '../../lib/healthRecords';
 import type { OutboxEntry } from '../../lib/outbox/entries';
 
 /** The writes that the server refused, for the resident to fix, send again or discard. */
@@ -31,11 +33,13 @@ export function UnsentChangesScreen() {
 }
 
 function RejectedEntryCard({ entry }: { entry: OutboxEntry }) {
-  const { t } = useTranslation(['home', 'common']);
+  const { t } = useTranslation(['home', 'common', 'records']);
+  const navigation = useNavigation();
   const { outbox } = useAccount();
   const [isConfirming, setIsConfirming] = useState(false);
   const retry = useMutation({ mutationFn: () => outbox.retry(entry) });
   const discard = useMutation({ mutationFn: () => outbox.discard(entry.id) });
+  const record = isHealthRecordWrite(entry.write) ? entry.write.record : undefined;
   const isDateInFuture = entry.rejection?.fieldErrors.some(error => error.code === 'in_future');
 
   return (
@@ -47,6 +51,12 @@ function RejectedEntryCard({ entry }: { entry: OutboxEntry }) {
         subtitle={isDateInFuture ? t('unsent.inFuture') : t('unsent.refused')}
       />
       <ErrorBanner error={retry.error} />
+      {record && (
+        <Button
+          label={t('records:fix')}
+          onPress={() => navigation.navigate('EditHealthRecord', { record })}
+        />
+      )}
       <Button
         label={t('common:tryAgain')}
         variant="secondary"

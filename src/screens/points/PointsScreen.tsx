@@ -14,12 +14,13 @@ import { SkeletonRows } from '../../components/Skeleton';
 import { useFormatter, useToday } from '../../hooks/clock';
 import { usePointHistoryQuery, usePointsQuery } from '../../hooks/pointQueries';
 import { useRefreshControl } from '../../hooks/refreshControl';
+import { getMonth } from '../../models/months';
 import { getFiscalYear } from '../../models/points';
 import { HistoryRow } from './HistoryRow';
 import { SummaryCard } from './SummaryCard';
 import { YearEndBanner } from './YearEndBanner';
 
-const getMonth = (line: { date: string } | undefined) => line?.date.slice(0, 'YYYY-MM'.length);
+const getLineMonth = (line: { date: string } | undefined) => line && getMonth(line.date);
 
 export function PointsScreen() {
   const { t } = useTranslation(['points', 'common']);
@@ -89,12 +90,12 @@ export function PointsScreen() {
           historyQuery.fetchNextPage()
         }
         renderItem={({ item: line, index }) => {
-          const startsMonth = getMonth(lines[index - 1]) !== getMonth(line);
+          const startsMonth = getLineMonth(lines[index - 1]) !== getLineMonth(line);
           return (
             <View className={startsMonth ? 'mt-2.5' : ''}>
               <CardSlice
                 isFirst={startsMonth}
-                isLast={getMonth(lines[index + 1]) !== getMonth(line)}
+                isLast={getLineMonth(lines[index + 1]) !== getLineMonth(line)}
               >
                 {startsMonth && (
                   <AppText role="heading" variant="heading" className="pt-3">
