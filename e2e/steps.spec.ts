@@ -52,3 +52,38 @@ test('a database outage costs neither the account nor queued steps', async ({ ap
 
   await expect.poll(() => server.query(selectDays)).toEqual(expectedDays);
 });
+
+test.describe(() => {
+  // Chromium allows one time zone override per page.
+  test.use({ timezoneId: '' });
+
+  test("a change of the phone's time zone counts a day once", async ({ app, page, server }) => {
+    const { profile } = await app.installRegistered({
+      phone: { healthSamples: [{ time: '2027-01-14T10:00:00+09:00', steps: 6000 }] },
+    });
+    const devTools = await page.context().newCDPSession(page);
+    for (const timezoneId of ['Asia/Tokyo', 'Pacific/Honolulu', 'Asia/Tokyo']) {
+      await devTools.send('Emulation.setTimezoneOverride', { timezoneId });
+      await page.evaluate(() => window.preview.services.session.getAccount()?.synchronize());
+      await server.runJob('award-step-points');
+    }
+
+    expect(await server.query(selectDays)).toEqual([{ date: '2027-01-14', steps: 6000 }]);
+    expect(
+      await server.query('SELECT amount FROM point_entries WHERE profile_id = $1', [profile.id]),
+    ).toEqual([{ amount: 3 }]);
+  });
+});
+
+test('with a warm cache Home shows the balance while the server does not answer', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.installRegistered({ points: 520 });
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('balance'));
+  await page.route(`${server.url}/**`, () => {});
+  await app.restart();
+
+  await expect(app.getButton(/^520 points/)).toBeVisible({ timeout: 10_000 });
+});

@@ -30,3 +30,21 @@ body,
 input {
   outline: none;
 }
+
+/* Stands in for Android's dropdown, which has no border or fill of its own. */
+select {
+  width: 100%;
+  padding-right: 28px;
+  border: 0;
+  appearance: none;
+  background: url("data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='gray' stroke-width='2' stroke-linecap='round'><path d='m6 9 6 6 6-6'/></svg>")
+    no-repeat right center / 22px;
+  font:
+    1.125rem Rubik-Regular,
+    sans-serif !important;
+}
+
+option {
+  background: white;
+  color: black;
+}

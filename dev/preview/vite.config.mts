@@ -6,7 +6,12 @@ export default defineConfig({
   root: import.meta.dirname,
   cacheDir: '../../build/vite-cache',
   plugins: [
-    rnw({ jsxImportSource: 'nativewind', babel: { plugins: ['react-native-worklets/plugin'] } }),
+    rnw({
+      // Only these packages contain worklets or untransformed JSX; skipping the rest halves the build.
+      exclude: /\/node_modules\/(?!react-native-(?!web\/)|@react-native)/,
+      jsxImportSource: 'nativewind',
+      babel: { plugins: ['react-native-worklets/plugin'] },
+    }),
   ],
   css: { postcss: { plugins: [tailwindcss()] } },
   server: { port: 5173, strictPort: true },

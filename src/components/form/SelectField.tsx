@@ -47,26 +47,17 @@ export function SelectField({
     selectedValue: value,
     onValueChange: (selected: string) => onChange(selected),
   };
-  const summary = (
-    <View aria-hidden className={getControlClassName(error)}>
-      <AppText
-        variant="heading"
-        weight="regular"
-        tone={chosen ? 'text' : 'textMuted'}
-        className="flex-1 py-3"
-      >
-        {(chosen ?? prompt).label}
-      </AppText>
-      <Icon glyph={ChevronDown} />
-    </View>
-  );
 
   if (Platform.OS !== 'ios') {
     return (
       <Field {...fieldProps}>
-        <View>
-          {summary}
-          <Picker {...pickerProps} prompt={label} style={styles.overlay}>
+        <View className={getControlClassName(error)}>
+          <Picker
+            {...pickerProps}
+            prompt={label}
+            dropdownIconColor={colors.text}
+            style={[styles.dropdown, { color: chosen ? colors.text : colors.textMuted }]}
+          >
             {items}
           </Picker>
         </View>
@@ -82,7 +73,17 @@ export function SelectField({
         className="active:opacity-70"
         onPress={() => setIsSheetOpen(true)}
       >
-        {summary}
+        <View className={getControlClassName(error)}>
+          <AppText
+            variant="heading"
+            weight="regular"
+            tone={chosen ? 'text' : 'textMuted'}
+            className="flex-1 py-3"
+          >
+            {(chosen ?? prompt).label}
+          </AppText>
+          <Icon glyph={ChevronDown} />
+        </View>
       </Pressable>
       <Sheet isVisible={isSheetOpen} title={label} onClose={() => setIsSheetOpen(false)}>
         <Picker {...pickerProps} itemStyle={{ color: colors.text }}>
@@ -94,7 +95,4 @@ export function SelectField({
   );
 }
 
-const styles = StyleSheet.create({
-  // The picker takes the press and opens the dialog; the summary below it is what is seen.
-  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.011 },
-});
+const styles = StyleSheet.create({ dropdown: { flex: 1, minHeight: 52 } });

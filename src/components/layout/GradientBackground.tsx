@@ -14,7 +14,7 @@ export function GradientBackground({ children }: PropsWithChildren) {
       <View aria-hidden className="absolute inset-0">
         <Svg width="100%" height="100%">
           <Defs>
-            <LinearGradient id={gradientId} x1="0.25" y1="0" x2="0.6" y2="1">
+            <LinearGradient id={gradientId} x1="0.35" y1="0" x2="0.53" y2="1">
               {colors.gradient.map((color, index) => (
                 <Stop key={color} offset={stopOffsets[index]} stopColor={color} />
               ))}
