@@ -7,7 +7,7 @@ export default defineConfig({
   cacheDir: '../../build/vite-cache',
   plugins: [
     rnw({
-      // Only these packages contain worklets or untransformed JSX; skipping the rest halves the build.
+      // Only these packages contain worklets or untransformed JSX, so the rest skip Babel.
       exclude: /\/node_modules\/(?!react-native-(?!web\/)|@react-native)/,
       jsxImportSource: 'nativewind',
       babel: { plugins: ['react-native-worklets/plugin'] },

@@ -4,6 +4,7 @@ import { createStoredValue } from '../stores/storedValue';
 
 // The header has whole seconds and arrives late, so a smaller difference is noise.
 const skewToleranceMs = 5000;
+const saveIntervalMs = 3_600_000;
 const tokyoOffsetMinutes = 540;
 
 export type ProgramClock = ReturnType<typeof createProgramClock>;
@@ -12,9 +13,12 @@ export type ProgramClock = ReturnType<typeof createProgramClock>;
 export function createProgramClock(device: Pick<Device, 'now' | 'storage'>) {
   const store = createStoredValue(device.storage, 'clock', {
     skewMs: 0,
+    lastServerMs: 0,
     utcOffsetMinutes: tokyoOffsetMinutes,
   });
-  const now = () => device.now() + store.getState().skewMs;
+  const estimateServerMs = () => device.now() + store.getState().skewMs;
+  // A phone clock that was reset while offline must not date steps years ago.
+  const now = () => Math.max(estimateServerMs(), store.getState().lastServerMs);
   const getUtcOffsetMinutes = () => store.getState().utcOffsetMinutes;
 
   return {
@@ -30,10 +34,15 @@ export function createProgramClock(device: Pick<Device, 'now' | 'storage'>) {
       const wallClockMs = Date.parse(`${serverTime.slice(0, 'YYYY-MM-DDTHH:mm:ss'.length)}Z`);
       const utcOffsetMinutes = Math.round((wallClockMs - serverMs) / 60_000);
       if (
-        Math.abs(serverMs - now()) > skewToleranceMs ||
+        Math.abs(serverMs - estimateServerMs()) > skewToleranceMs ||
+        Math.abs(serverMs - store.getState().lastServerMs) > saveIntervalMs ||
         utcOffsetMinutes !== getUtcOffsetMinutes()
       ) {
-        void store.update({ skewMs: serverMs - device.now(), utcOffsetMinutes });
+        void store.update({
+          skewMs: serverMs - device.now(),
+          lastServerMs: serverMs,
+          utcOffsetMinutes,
+        });
       }
     },
   };

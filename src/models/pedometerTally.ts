@@ -1,5 +1,5 @@
 import type { PedometerReading } from '../native/pedometer';
-import { addDays, getDayStartMs, getLaterDate, listDates, msPerDay, toDate } from './dates';
+import { addDays, getDayStartMs, getEarlierDate, listDates, msPerDay, toDate } from './dates';
 
 const retainedDayCount = 30;
 
@@ -39,19 +39,13 @@ export function addReading(
   }
   const steps = countStepsBetween(previous, reading);
   const today = toDate(context.timeMs, context.utcOffsetMinutes);
-  const firstDate = addDays(today, -retainedDayCount);
-  if (context.isContinuous || toDate(previous.timeMs, context.utcOffsetMinutes) >= today) {
-    return {
-      ...tally,
-      lastReading,
-      stepsByDate: addSteps(tally.stepsByDate, [[today, steps]], firstDate),
-    };
-  }
-  const shares = divideByElapsedTime(steps, previous.timeMs, context, firstDate);
+  const isDateCertain =
+    context.isContinuous || toDate(previous.timeMs, context.utcOffsetMinutes) >= today;
+  const estimates = isDateCertain ? [] : divideByElapsedTime(steps, previous.timeMs, context);
   return {
-    ...tally,
     lastReading,
-    estimatedStepsByDate: addSteps(tally.estimatedStepsByDate, shares, firstDate),
+    stepsByDate: addSteps(tally.stepsByDate, isDateCertain ? [[today, steps]] : [], today),
+    estimatedStepsByDate: addSteps(tally.estimatedStepsByDate, estimates, today),
   };
 }
 
@@ -59,27 +53,29 @@ function divideByElapsedTime(
   steps: number,
   startMs: number,
   { timeMs: endMs, utcOffsetMinutes }: ReadingContext,
-  firstDate: string,
 ): [string, number][] {
   const countStepsUntil = (timeMs: number) =>
     Math.round(steps * Math.min(Math.max((timeMs - startMs) / (endMs - startMs), 0), 1));
-  const startDate = getLaterDate(toDate(startMs, utcOffsetMinutes), firstDate);
-  return listDates(startDate, toDate(endMs, utcOffsetMinutes)).map(date => {
+  const firstMs = Math.max(startMs, endMs - retainedDayCount * msPerDay);
+  return listDates(toDate(firstMs, utcOffsetMinutes), toDate(endMs, utcOffsetMinutes)).map(date => {
     const dayStartMs = getDayStartMs(date, utcOffsetMinutes);
     return [date, countStepsUntil(dayStartMs + msPerDay) - countStepsUntil(dayStartMs)];
   });
 }
 
+/** Also drops old dates, and moves to today the steps that a fast phone clock dated later. */
 function addSteps(
   stepsByDate: Record<string, number>,
   additions: [string, number][],
-  firstDate: string,
+  today: string,
 ) {
-  const sums = Object.fromEntries(
-    Object.entries(stepsByDate).filter(([date]) => date >= firstDate),
-  );
-  for (const [date, steps] of additions) {
-    sums[date] = (sums[date] ?? 0) + steps;
+  const firstDate = addDays(today, -retainedDayCount);
+  const sums: Record<string, number> = {};
+  for (const [recordedDate, steps] of [...Object.entries(stepsByDate), ...additions]) {
+    const date = getEarlierDate(recordedDate, today);
+    if (date >= firstDate) {
+      sums[date] = (sums[date] ?? 0) + steps;
+    }
   }
   return sums;
 }

@@ -6,6 +6,7 @@ import {
   createTestPhone,
   type TestPhone,
 } from '../../../dev/testing/testPhone';
+import { getProfile } from '../../api/profile';
 
 const getState = (testPhone: TestPhone) => testPhone.services.session.store.getState();
 
@@ -87,6 +88,6 @@ test('a reissued token replaces the stored one', async () => {
     response.setHeader('X-Session-Token', 'reissued');
     void respond();
   });
-  await testPhone.getAccount().queryClient.refetchQueries();
+  await getProfile(testPhone.getAccount().api);
   expect(testPhone.diskContents['secure/credentials']).toContain('reissued');
 });

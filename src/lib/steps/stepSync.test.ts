@@ -1,7 +1,8 @@
 import { addPedometerSteps, allPermissionsGranted } from '../../../dev/standIns/phone';
 import { startTime } from '../../../dev/testing/sampleData';
 import { createRegisteredPhone, type TestPhone } from '../../../dev/testing/testPhone';
-import { addDays, listDates } from '../../models/dates';
+import { getProfile } from '../../api/profile';
+import { addDays, listDates, msPerDay } from '../../models/dates';
 
 const withoutHealthConsent = {
   permissions: { ...allPermissionsGranted, health: 'denied' as const },
@@ -131,13 +132,16 @@ describe('pedometer', () => {
     });
   });
 
-  test('a phone clock that is a week ahead does not change the date', async () => {
-    const testPhone = await createRegisteredPhone(withoutHealthConsent);
-    testPhone.phone.setState(({ clockOffsetMs }) => ({
-      clockOffsetMs: clockOffsetMs + 7 * 86_400_000,
-    }));
-    await testPhone.getAccount().queryClient.refetchQueries();
-    addPedometerSteps(testPhone.phone, 700);
-    expect(await syncAndGetServerSteps(testPhone)).toEqual({ '2027-01-15': 700 });
-  });
+  test.each([7, -3650])(
+    'a phone clock moved by %i days while offline loses no steps',
+    async dayCount => {
+      const testPhone = await createRegisteredPhone(withoutHealthConsent);
+      testPhone.phone.setState(({ clockOffsetMs }) => ({
+        clockOffsetMs: clockOffsetMs + dayCount * msPerDay,
+      }));
+      addPedometerSteps(testPhone.phone, 700);
+      await getProfile(testPhone.getAccount().api);
+      expect(await syncAndGetServerSteps(testPhone)).toEqual({ '2027-01-15': 700 });
+    },
+  );
 });

@@ -15,6 +15,7 @@ import {
 import type { HealthStore } from '../healthStore';
 
 type RecordType = 'Steps' | 'Distance';
+type HealthRecord = RecordResult<'Steps'> | RecordResult<'Distance'>;
 type TimeRange = { operator: 'between'; startTime: string; endTime: string };
 
 const installUrl = 'market://details?id=com.google.android.apps.healthdata';
@@ -27,11 +28,12 @@ async function isReadGranted(recordType: RecordType): Promise<boolean> {
 }
 
 async function listRecords(recordType: RecordType, timeRangeFilter: TimeRange) {
-  const records: RecordResult<RecordType>[] = [];
+  const records: HealthRecord[] = [];
   let pageToken: string | undefined;
   do {
     const page = await readRecords(recordType, { timeRangeFilter, pageToken });
-    records.push(...page.records);
+    // The library's result type does not distribute over a union of record types.
+    records.push(...(page.records as HealthRecord[]));
     pageToken = page.pageToken;
   } while (pageToken);
   return records;

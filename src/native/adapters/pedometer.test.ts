@@ -4,7 +4,7 @@ import { createPedometer } from './pedometer';
 jest.mock('../specs/NativePedometer', () => ({
   start: jest.fn(),
   stop: jest.fn(),
-  onReading: jest.fn(),
+  onReading: jest.fn(() => ({ remove: jest.fn() })),
 }));
 
 beforeEach(() => jest.clearAllMocks());
