@@ -6,6 +6,7 @@ import { healthRecordRoutes } from './healthRecords';
 import { noticeRoutes } from './notices';
 import { pointRoutes } from './points';
 import { profileRoutes } from './profile';
+import { rankingRoutes } from './ranking';
 import { walkRoutes } from './walks';
 
 export const routes: FakeRoutes = {
@@ -16,5 +17,6 @@ export const routes: FakeRoutes = {
   ...noticeRoutes,
   ...pointRoutes,
   ...profileRoutes,
+  ...rankingRoutes,
   ...walkRoutes,
 };

@@ -1,8 +1,91 @@
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
 
-import { TabScreen } from '../../components/layout/TabScreen';
+import { CardSlice } from '../../components/Card';
+import { ChipRow } from '../../components/ChipRow';
+import { TabFrame, useTabBarClearance } from '../../components/layout/TabScreen';
+import { QueryFallback, StaleDataBanner } from '../../components/QueryState';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { SkeletonRows } from '../../components/Skeleton';
+import { useRankingQuery } from '../../hooks/rankingQueries';
+import { useRefreshControl } from '../../hooks/refreshControl';
+import {
+  rankingPeriods,
+  rankingScopes,
+  type RankingPeriod,
+  type RankingScope,
+} from '../../models/ranking';
+import { ListHeading } from './ListHeading';
+import { OwnRankBar } from './OwnRankBar';
+import { EmptyRanking, RankingBanners } from './RankingMessages';
+import { RankRow } from './RankRow';
 
 export function RankingScreen() {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.Ranking')} />;
+  const { t } = useTranslation(['ranking', 'common']);
+  const [period, setPeriod] = useState<RankingPeriod>('week');
+  const [scope, setScope] = useState<RankingScope>('overall');
+  const [ownBarHeight, setOwnBarHeight] = useState(0);
+  const query = useRankingQuery(scope, period);
+  const refreshControl = useRefreshControl(query.refetch);
+  const tabBarClearance = useTabBarClearance();
+  const ranking = query.data;
+  const rows = ranking?.rows ?? [];
+  const paddingBottom = tabBarClearance + (ranking?.own ? ownBarHeight : 0);
+  const contentStyle = useMemo(() => ({ paddingBottom, paddingHorizontal: 12 }), [paddingBottom]);
+
+  const header = (
+    <View className="gap-2.5 pb-2.5">
+      <SegmentedControl
+        label={t('period')}
+        choices={rankingPeriods.map(value => ({ value, label: t(`periods.${value}`) }))}
+        value={period}
+        onChange={setPeriod}
+      />
+      <ChipRow
+        label={t('scope')}
+        choices={rankingScopes.map(value => ({ value, label: t(`scopes.${value}`) }))}
+        value={scope}
+        onChange={setScope}
+      />
+      <StaleDataBanner query={query} />
+      {ranking && <RankingBanners ranking={ranking} period={period} />}
+    </View>
+  );
+
+  return (
+    <TabFrame title={t('common:tabs.Ranking')}>
+      <FlatList
+        data={rows}
+        // Rows have no ID, and neither ranks nor nicknames are unique.
+        keyExtractor={(_, index) => String(index)}
+        contentContainerStyle={contentStyle}
+        refreshControl={refreshControl}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          ranking ? (
+            <EmptyRanking ranking={ranking} />
+          ) : (
+            <QueryFallback query={query} skeleton={<SkeletonRows rowCount={7} />} />
+          )
+        }
+        renderItem={({ item: row, index }) => (
+          <CardSlice isFirst={index === 0} isLast={index === rows.length - 1}>
+            {index === 0 && ranking && <ListHeading ranking={ranking} scope={scope} />}
+            <RankRow row={row} />
+          </CardSlice>
+        )}
+      />
+      {ranking?.own && (
+        <View
+          pointerEvents="none"
+          className="absolute inset-x-5 pt-2.5"
+          style={{ bottom: tabBarClearance }}
+          onLayout={event => setOwnBarHeight(event.nativeEvent.layout.height)}
+        >
+          <OwnRankBar row={ranking.own} participantCount={ranking.participantCount} />
+        </View>
+      )}
+    </TabFrame>
+  );
 }
