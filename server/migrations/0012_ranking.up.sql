@@ -1,22 +1,21 @@
 -- The ranking snapshot. One transaction rewrites all four tables. Values are
 -- packed into arrays, because writing a row per resident takes longer than
 -- summing their steps. The profile IDs therefore have no foreign key: a read
--- looks them up in profiles, and the ID of a deleted profile, which refers to
--- nothing, is gone after the next rebuild.
+-- looks them up in profiles, and account deletion overwrites them.
 
 CREATE TABLE ranking_snapshot (
     is_singleton boolean PRIMARY KEY DEFAULT true CHECK (is_singleton),
     taken_at     timestamptz NOT NULL
 );
 
--- Every resident's totals in profile ID order, split into chunks.
+-- Every resident's totals in buckets by a hash of the profile ID.
 CREATE TABLE ranking_totals (
-    max_profile_id uuid PRIMARY KEY,
-    profile_ids    uuid[] NOT NULL,
-    today_steps    integer[] NOT NULL,
-    week_steps     integer[] NOT NULL,
-    month_steps    integer[] NOT NULL
-);
+    bucket      integer PRIMARY KEY,
+    profile_ids uuid[] NOT NULL,
+    today_steps integer[] NOT NULL,
+    week_steps  integer[] NOT NULL,
+    month_steps integer[] NOT NULL
+) WITH (toast_tuple_target = 8160);
 
 -- The top of one group, such as period 'week' and group_key 'age_band:60', best first.
 CREATE TABLE ranking_groups (
@@ -26,7 +25,7 @@ CREATE TABLE ranking_groups (
     leader_ids        uuid[] NOT NULL,
     leader_steps      integer[] NOT NULL,
     PRIMARY KEY (period, group_key)
-) WITH (toast_tuple_target = 4096);
+) WITH (toast_tuple_target = 8160);
 
 -- Every total of one group in descending order, split into chunks. A rank is the
 -- position of the first occurrence of a total, so it takes one index lookup.

@@ -11,6 +11,7 @@ import (
 	"sanpoint.app/server/internal/ledger"
 	"sanpoint.app/server/internal/postgres"
 	"sanpoint.app/server/internal/postgres/db"
+	"sanpoint.app/server/internal/ranking"
 )
 
 // GetSummary returns whether the account has a recovery code, and what deletion would remove.
@@ -45,10 +46,6 @@ func (s *Service) Delete(ctx context.Context, resident db.Profile) error {
 		if err := tx.DeleteProfile(ctx, resident.ID); err != nil {
 			return fmt.Errorf("delete profile: %w", err)
 		}
-		// A ranking rebuild locks ranking_totals and then ranking_groups, so this comes last.
-		if err := tx.ClearRankingLeader(ctx, resident.ID); err != nil {
-			return fmt.Errorf("clear ranking leader: %w", err)
-		}
-		return nil
+		return ranking.RemoveResident(ctx, tx, resident.ID)
 	})
 }

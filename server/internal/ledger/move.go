@@ -10,6 +10,9 @@ import (
 	"sanpoint.app/server/internal/problem"
 )
 
+// ErrUnsettledPoints is the refusal of RecordMove.
+var ErrUnsettledPoints = problem.New("unsettled_points", "resident has a pending entry or an open exchange")
+
 // RecordMove carries the current balance into the accounts of toMunicipality.
 // It refuses while an entry is pending or an exchange is open, because settling
 // either would credit the old municipality's accounts after the move.
@@ -19,7 +22,7 @@ func (a Account) RecordMove(ctx context.Context, toMunicipality string) error {
 		return fmt.Errorf("check unsettled points: %w", err)
 	}
 	if hasUnsettledPoints {
-		return problem.New(problem.Conflict, "resident has a pending entry or an open exchange")
+		return ErrUnsettledPoints
 	}
 	balance, err := a.GetBalance(ctx, calendar.FiscalYear(a.now))
 	if err != nil {

@@ -54,6 +54,9 @@ func (s *Service) Move(ctx context.Context, actor audit.Actor, profileID uuid.UU
 		if !district.Active || district.Municipality == previous {
 			return problem.InvalidField("districtId", problem.Required, "districtId must be an active district outside municipality %s", previous)
 		}
+		if err := action.account.RecordMove(ctx, district.Municipality); err != nil {
+			return err
+		}
 		err = action.tx.SetParticipantResidence(ctx, db.SetParticipantResidenceParams{ID: profileID, Municipality: district.Municipality, DistrictID: district.ID})
 		if err != nil {
 			return fmt.Errorf("set residence: %w", err)

@@ -14,8 +14,7 @@ import (
 const (
 	// leaderCount includes replacements for leaders who are deleted or suspended before the next rebuild.
 	leaderCount = listLength + 10
-	// These lengths keep a chunk's row under PostgreSQL's 2 kB TOAST threshold.
-	totalsChunkLength    = 64
+	// positionsChunkLength keeps a chunk's row under PostgreSQL's 2 kB TOAST threshold.
 	positionsChunkLength = 460
 )
 
@@ -64,35 +63,14 @@ func newPopulation(cohorts []db.ListRankingCohortsRow, now time.Time) population
 	return p
 }
 
-// compareIDs orders walkers as PostgreSQL orders UUIDs.
-func compareIDs(a, b walker) int {
-	return bytes.Compare(a.profileID[:], b.profileID[:])
-}
-
 // sortBySteps puts ties in ID order, so they do not swap places between snapshots.
 func (p population) sortBySteps(period Period) {
 	slices.SortFunc(p.walkers, func(a, b walker) int {
 		if order := cmp.Compare(b.getSteps(period), a.getSteps(period)); order != 0 {
 			return order
 		}
-		return compareIDs(a, b)
+		return bytes.Compare(a.profileID[:], b.profileID[:])
 	})
-}
-
-func (p population) buildTotals() []db.CreateRankingTotalsParams {
-	slices.SortFunc(p.walkers, compareIDs)
-	var rows []db.CreateRankingTotalsParams
-	for chunk := range slices.Chunk(p.walkers, totalsChunkLength) {
-		row := db.CreateRankingTotalsParams{MaxProfileID: chunk[len(chunk)-1].profileID}
-		for _, next := range chunk {
-			row.ProfileIds = append(row.ProfileIds, next.profileID)
-			row.TodaySteps = append(row.TodaySteps, next.todaySteps)
-			row.WeekSteps = append(row.WeekSteps, next.weekSteps)
-			row.MonthSteps = append(row.MonthSteps, next.monthSteps)
-		}
-		rows = append(rows, row)
-	}
-	return rows
 }
 
 // buildGroups distributes the walkers, already sorted for period, to the groups of scope.

@@ -55,7 +55,9 @@ func (s *Service) Get(ctx context.Context, resident db.Profile, scope Scope, per
 	groupKey := current.getGroupKey(scope)
 	ranking := Ranking{PeriodStart: calendar.Date(periodStart), AgeBand: current.ageBand}
 
-	stored, err := s.database.GetRanking(ctx, db.GetRankingParams{Period: string(period), GroupKey: groupKey, ProfileID: resident.ID})
+	stored, err := s.database.GetRanking(ctx, db.GetRankingParams{
+		Period: string(period), GroupKey: groupKey, ProfileID: resident.ID, Bucket: computeBucket(resident.ID),
+	})
 	if err != nil && !postgres.IsNoRows(err) {
 		return Ranking{}, fmt.Errorf("get %s ranking of group %s: %w", period, groupKey, err)
 	}

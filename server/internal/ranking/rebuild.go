@@ -9,7 +9,7 @@ import (
 )
 
 // Rebuild replaces the snapshot in one transaction, so a reader sees the old one
-// or the new one. It locks no resident's row, and does nothing while another rebuild runs.
+// or the new one. It does nothing while another rebuild runs.
 func (s *Service) Rebuild(ctx context.Context) error {
 	return s.database.InBulkTx(ctx, "ranking", func(tx postgres.Tx) error {
 		now := s.clock.Now()
@@ -18,9 +18,6 @@ func (s *Service) Rebuild(ctx context.Context) error {
 		})
 		if err != nil {
 			return fmt.Errorf("sum steps per resident: %w", err)
-		}
-		if err := tx.DeleteRankingSnapshot(ctx); err != nil {
-			return fmt.Errorf("delete ranking snapshot: %w", err)
 		}
 		if err := writeSnapshot(ctx, tx, newPopulation(cohorts, now)); err != nil {
 			return err
@@ -33,6 +30,12 @@ func (s *Service) Rebuild(ctx context.Context) error {
 }
 
 func writeSnapshot(ctx context.Context, tx postgres.Tx, residents population) error {
+	if err := tx.DeleteRankingTotals(ctx); err != nil {
+		return fmt.Errorf("delete ranking totals: %w", err)
+	}
+	if err := tx.DeleteRankingGroups(ctx); err != nil {
+		return fmt.Errorf("delete ranking groups: %w", err)
+	}
 	if _, err := tx.CreateRankingTotals(ctx, residents.buildTotals()); err != nil {
 		return fmt.Errorf("create ranking totals: %w", err)
 	}

@@ -22,7 +22,3 @@ UPDATE point_entries SET note = '' WHERE profile_id = @profile_id::uuid AND note
 
 -- name: ClearRejectionReasons :exec
 UPDATE exchanges SET rejection_reason = NULL WHERE profile_id = @profile_id::uuid AND rejection_reason IS NOT NULL;
-
--- name: ClearRankingLeader :exec
-UPDATE ranking_groups SET leader_ids = array_replace(leader_ids, @profile_id::uuid, '00000000-0000-0000-0000-000000000000')
-WHERE @profile_id::uuid = ANY(leader_ids);

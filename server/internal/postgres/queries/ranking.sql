@@ -16,12 +16,15 @@ JOIN profiles ON profiles.id = sums.profile_id
 WHERE suspended_at IS NULL
 GROUP BY birth_year, gender, municipality, district_id;
 
--- name: DeleteRankingSnapshot :exec
-WITH deleted_totals AS (DELETE FROM ranking_totals), deleted_groups AS (DELETE FROM ranking_groups)
+-- name: DeleteRankingTotals :exec
+DELETE FROM ranking_totals;
+
+-- name: DeleteRankingGroups :exec
+WITH deleted_groups AS (DELETE FROM ranking_groups)
 DELETE FROM ranking_positions;
 
 -- name: CreateRankingTotals :copyfrom
-INSERT INTO ranking_totals (max_profile_id, profile_ids, today_steps, week_steps, month_steps) VALUES ($1, $2, $3, $4, $5);
+INSERT INTO ranking_totals (bucket, profile_ids, today_steps, week_steps, month_steps) VALUES ($1, $2, $3, $4, $5);
 
 -- name: CreateRankingGroups :copyfrom
 INSERT INTO ranking_groups (period, group_key, participant_count, leader_ids, leader_steps) VALUES ($1, $2, $3, $4, $5);
@@ -40,9 +43,7 @@ WITH own AS (
         CASE @period::text WHEN 'today' THEN today_steps WHEN 'week' THEN week_steps ELSE month_steps END
     )[array_position(profile_ids, @profile_id::uuid)] AS steps
     FROM ranking_totals
-    WHERE max_profile_id >= @profile_id::uuid
-    ORDER BY max_profile_id
-    LIMIT 1
+    WHERE bucket = @bucket::integer
 )
 SELECT snapshot.taken_at,
     coalesce(list.participant_count, 0)::integer AS participant_count,
@@ -65,6 +66,17 @@ SELECT snapshot.taken_at,
 FROM (SELECT taken_at FROM ranking_snapshot LIMIT 1) AS snapshot
 LEFT JOIN ranking_groups AS list ON list.period = @period::text AND list.group_key = @group_key::text
 LEFT JOIN own ON true;
+
+-- name: ClearRankingTotal :exec
+UPDATE ranking_totals SET profile_ids = array_replace(profile_ids, @profile_id::uuid, NULL)
+WHERE bucket = @bucket AND @profile_id::uuid = ANY(profile_ids);
+
+-- name: ClearRankingLeader :exec
+UPDATE ranking_groups SET leader_ids = array_replace(leader_ids, @profile_id::uuid, NULL)
+WHERE (period, group_key) IN (
+    -- Locking in key order keeps two deletions from deadlocking.
+    SELECT period, group_key FROM ranking_groups WHERE @profile_id::uuid = ANY(leader_ids) ORDER BY period, group_key FOR UPDATE
+);
 
 -- name: HasStepsSince :one
 SELECT EXISTS (SELECT FROM daily_activity WHERE profile_id = @profile_id AND date >= @from_date AND steps > 0);

@@ -1,0 +1,47 @@
+package ranking
+
+import (
+	"context"
+	"fmt"
+	"hash/crc32"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"sanpoint.app/server/internal/postgres"
+	"sanpoint.app/server/internal/postgres/db"
+)
+
+// bucketCount keeps a bucket within one 8 kB page up to about 2,000,000 residents.
+const bucketCount = 8192
+
+func computeBucket(profileID uuid.UUID) int {
+	return int(crc32.ChecksumIEEE(profileID[:]) % bucketCount)
+}
+
+func (p population) buildTotals() []db.CreateRankingTotalsParams {
+	rows := make([]db.CreateRankingTotalsParams, bucketCount)
+	for _, next := range p.walkers {
+		bucket := computeBucket(next.profileID)
+		row := &rows[bucket]
+		row.Bucket = bucket
+		row.ProfileIds = append(row.ProfileIds, next.profileID)
+		row.TodaySteps = append(row.TodaySteps, next.todaySteps)
+		row.WeekSteps = append(row.WeekSteps, next.weekSteps)
+		row.MonthSteps = append(row.MonthSteps, next.monthSteps)
+	}
+	return slices.DeleteFunc(rows, func(row db.CreateRankingTotalsParams) bool { return len(row.ProfileIds) == 0 })
+}
+
+// RemoveResident erases the ID of an account that tx deletes from the snapshot.
+// It locks the totals before the groups, as a rebuild does. A rebuild that is
+// already running can store the ID once more, but no read finds its profile.
+func RemoveResident(ctx context.Context, tx postgres.Tx, profileID uuid.UUID) error {
+	if err := tx.ClearRankingTotal(ctx, db.ClearRankingTotalParams{Bucket: computeBucket(profileID), ProfileID: profileID}); err != nil {
+		return fmt.Errorf("clear ranking total: %w", err)
+	}
+	if err := tx.ClearRankingLeader(ctx, profileID); err != nil {
+		return fmt.Errorf("clear ranking leader: %w", err)
+	}
+	return nil
+}
