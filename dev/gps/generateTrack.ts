@@ -1,5 +1,6 @@
 import type { Fix } from '../../src/models/walk/fix';
 import { toPosition, type Offset, type Position } from '../../src/models/walk/geometry';
+import { createUniformGenerator } from '../random';
 
 /** How a receiver errs. Errors are standard deviations per axis. */
 export interface Reception {
@@ -89,13 +90,8 @@ function createDrift(drawNormal: () => number): () => number {
   };
 }
 
-/** The Box-Muller transform of a Park-Miller generator. */
+/** The Box-Muller transform of a uniform generator. */
 function createNormalGenerator(seed: number): () => number {
-  const modulus = 2 ** 31 - 1;
-  let state = (seed * 1_234_567_891) % modulus;
-  const drawUniform = () => {
-    state = (state * 48_271) % modulus;
-    return state / modulus;
-  };
+  const drawUniform = createUniformGenerator(seed);
   return () => Math.sqrt(-2 * Math.log(drawUniform())) * Math.cos(2 * Math.PI * drawUniform());
 }

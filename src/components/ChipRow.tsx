@@ -1,7 +1,11 @@
+import { useEffect, useRef } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { AppText } from './AppText';
 import type { ChoiceGroupProps } from './form/ChoiceList';
+
+// Leaves part of the previous chip in view, which shows that the row scrolls.
+const chosenChipInset = 72;
 
 /** One choice among chips that scroll sideways to the edges of a screen with px-3 padding. */
 export function ChipRow<Value extends string | number>({
@@ -10,8 +14,20 @@ export function ChipRow<Value extends string | number>({
   value,
   onChange,
 }: ChoiceGroupProps<Value>) {
+  const scrollRef = useRef<ScrollView>(null);
+  const offsetsByValue = useRef(new Map<Value, number>());
+  useEffect(() => {
+    const offset = offsetsByValue.current.get(value) ?? 0;
+    scrollRef.current?.scrollTo({ x: Math.max(offset - chosenChipInset, 0) });
+  }, [value]);
+
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-3 shrink-0 grow-0">
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mx-3 shrink-0 grow-0"
+    >
       <View role="radiogroup" aria-label={label} className="flex-row gap-2 px-3">
         {choices.map(choice => {
           const isChosen = choice.value === value;
@@ -20,6 +36,9 @@ export function ChipRow<Value extends string | number>({
               key={choice.value}
               role="radio"
               aria-checked={isChosen}
+              onLayout={event =>
+                offsetsByValue.current.set(choice.value, event.nativeEvent.layout.x)
+              }
               onPress={() => onChange(choice.value)}
               className={`min-h-12 justify-center rounded-full px-4 active:opacity-70 ${isChosen ? 'bg-primary' : 'bg-surface'}`}
             >
