@@ -15,7 +15,6 @@ const walkKeys = {
   history: queryRoots.walks,
   detail: (walkId: string) => ['walk', walkId] as const,
 };
-const routeCacheTimeMs = 5 * 60_000;
 
 function listUnsentWalks(entries: OutboxEntry[]): Schemas['Walk'][] {
   return entries.flatMap(({ write }) => (write.kind === 'createWalk' ? [write.walk] : []));
@@ -56,7 +55,6 @@ export function useWalkQuery(walkId: string) {
     initialData: unsentWalk,
     staleTime: Infinity,
     // Routes are too large for the stored cache, which is a single value.
-    gcTime: routeCacheTimeMs,
     meta: { persist: false },
   });
   return { query, isUnsent: unsentWalk !== undefined };
