@@ -4,5 +4,6 @@ import { startFakeBackend } from './server';
 
 void startFakeBackend(8080).then(({ url, state }) => {
   addFakeEvent(state);
+  publishNotice(state, 'A new walking course');
   console.log(`Fake backend: ${url}`);
 });

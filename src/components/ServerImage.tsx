@@ -28,7 +28,8 @@ export function ServerImage({ imageId, label }: { imageId: string; label: string
     return (
       <Image
         accessible
-        alt={label}
+        role="img"
+        aria-label={label}
         source={{ uri }}
         className="w-full rounded-control"
         style={{ aspectRatio: query.data }}

@@ -10,10 +10,6 @@
   overflow: hidden;
 }
 
-.notice-summary a:not(:hover) {
-  text-decoration: none;
-}
-
 .notice-phone {
   align-self: center;
   width: min(100%, 24.375rem);
