@@ -1,25 +1,20 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { createExchange, getExchange, listExchanges, listRewardOptions } from '../api/exchanges';
+import { createExchange, getExchange, listExchanges } from '../api/exchanges';
 import type { Schemas } from '../api/types';
 import { createIdempotentRequest } from '../lib/idempotentRequest';
+import { createRewardOptionsQuery } from '../lib/query/rewardOptionsQuery';
 import { queryRoots } from '../lib/query/roots';
 import { useAccount, useDeviceFlag } from './services';
 
 const exchangeKeys = {
-  options: (municipality: string) => [...queryRoots.rewardOptions, municipality] as const,
   list: [...queryRoots.exchanges, 'list'] as const,
   detail: (exchangeId: string) => [...queryRoots.exchanges, 'detail', exchangeId] as const,
 };
 
 export function useRewardOptionsQuery(municipality: Schemas['MunicipalityCode']) {
-  const { api } = useAccount();
-  return useQuery({
-    queryKey: exchangeKeys.options(municipality),
-    queryFn: () => listRewardOptions(api),
-    select: list => list.options,
-  });
+  return useQuery(createRewardOptionsQuery(useAccount().api, municipality));
 }
 
 export function useExchangesQuery() {

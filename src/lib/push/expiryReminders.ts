@@ -9,6 +9,7 @@ import { coalesceRuns } from '../coalesce';
 import type { PermissionService } from '../permissions';
 import type { ProgramClock } from '../programClock';
 import { createPointsQuery } from '../query/pointsQuery';
+import { createProfileQuery } from '../query/profileQuery';
 import { createRewardOptionsQuery } from '../query/rewardOptionsQuery';
 
 interface ExpiryReminderOptions {
@@ -34,7 +35,10 @@ export function createExpiryReminders(options: ExpiryReminderOptions) {
     if (!summary) {
       return;
     }
-    const rewardOptions = await queryClient.ensureQueryData(createRewardOptionsQuery(api));
+    const { municipality } = await queryClient.ensureQueryData(createProfileQuery(api));
+    const rewardOptions = await queryClient.ensureQueryData(
+      createRewardOptionsQuery(api, municipality),
+    );
     if (isStopped) {
       return;
     }
