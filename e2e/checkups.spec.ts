@@ -25,7 +25,6 @@ test('the next scan replaces a refused participant number', async ({ app, openCo
   await staff.goto('/checkups/new');
   await scanMemberCard(staff, '00000000');
   await expect(staff.page.getByText('No participant has this number.')).toBeVisible();
-  await staff.page.waitForLoadState();
 
   await scanMemberCard(staff, profile.participantNumber);
   await expect(staff.getFlash()).toContainText('Added for Walker');
@@ -55,7 +54,6 @@ test('a voided checkup earns nothing', async ({ app, openConsole, server }) => {
   const staff = await openConsole('operatorA');
   await staff.goto('/checkups/new');
   await scanMemberCard(staff, profile.participantNumber);
-  await staff.getFlash().waitFor();
   await staff.goto('/checkups');
   await staff.pressAndConfirm('Void');
 

@@ -24,11 +24,14 @@ export async function readQrPayload({ page }: StaffConsole): Promise<string> {
   return `sanpoint:checkin:${eventId}:${digits.replace(' ', '')}`;
 }
 
-/** Types into the focused field the way a USB scanner does. */
+/** Types into the focused field the way a USB scanner does, and waits for the next page. */
 export async function scanMemberCard(
   { page }: StaffConsole,
   participantNumber: string,
 ): Promise<void> {
+  await page.waitForLoadState();
   await page.locator('[name=participantNumber]:focus').waitFor();
+  const nextPageLoad = page.waitForEvent('load');
   await page.keyboard.type(`${participantNumber}\n`);
+  await nextPageLoad;
 }

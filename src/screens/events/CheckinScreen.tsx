@@ -15,10 +15,11 @@ import { ScanPanel } from './ScanPanel';
 import { TypedCodeForm } from './TypedCodeForm';
 
 const methods = ['scan', 'type'] as const;
+type Method = (typeof methods)[number];
 
 export function CheckinScreen({ navigation, route }: ScreenProps<'Checkin'>) {
   const { t } = useTranslation('events');
-  const [method, setMethod] = useState<(typeof methods)[number]>('scan');
+  const [method, setMethod] = useState<Method>('scan');
   const checkin = useCheckinMutation();
   // The camera reports a code many times a second, sooner than the pending state renders.
   const isSubmitted = useRef(false);
@@ -37,7 +38,7 @@ export function CheckinScreen({ navigation, route }: ScreenProps<'Checkin'>) {
 
   return (
     <StackScreen title={t('checkIn')}>
-      <SegmentedControl
+      <SegmentedControl<Method>
         label={t('methods.label')}
         choices={methods.map(value => ({ value, label: t(`methods.${value}`) }))}
         value={method}
