@@ -7,6 +7,7 @@ import { createPermissionService } from './permissions';
 import { createProgramClock } from './programClock';
 import { connectQueryManagers, createQueryClient } from './query/client';
 import { createSession } from './session/session';
+import { createTransfer } from './session/transfer';
 
 export type Services = ReturnType<typeof createServices>;
 
@@ -24,6 +25,8 @@ export function createServices(device: Device) {
     onServerTime: clock.synchronize,
   };
   const session = createSession({ device, clock, permissions, i18n, apiOptions });
+  const publicApi = createApiClient(apiOptions);
+  const transfer = createTransfer(session, publicApi, device.secureStorage);
 
   const start = coalesceRuns(async () => {
     const { status } = session.store.getState();
@@ -34,6 +37,7 @@ export function createServices(device: Device) {
       await Promise.all([preferences.load(), clock.load(), permissions.load()]);
       void permissions.refresh();
       await session.restore();
+      void transfer.resume();
     } catch {
       session.store.setState({ status: 'storageUnreadable' }, true);
     }
@@ -47,6 +51,7 @@ export function createServices(device: Device) {
 
   connectQueryManagers(device);
   preferences.subscribe(applyLanguage);
+  device.isOnline.subscribe(isOnline => isOnline && void start().then(transfer.resume));
   device.isForeground.subscribe(isForeground => {
     if (isForeground) {
       applyLanguage();
@@ -63,8 +68,9 @@ export function createServices(device: Device) {
     clock,
     permissions,
     session,
+    transfer,
     /** For the operations that need no session. */
-    publicApi: createApiClient(apiOptions),
+    publicApi,
     publicQueryClient: createQueryClient(),
     /** Loads stored state and opens the stored account. Calling it again is harmless. */
     start,

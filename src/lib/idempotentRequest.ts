@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import { getErrorCode, isRefusal } from '../api/errors';
-import type { KeyValueStorage } from '../native/storage';
+import type { SecureStorage } from '../native/storage';
 
 interface PendingRequest<Request> {
   idempotencyKey: string;
@@ -13,7 +13,7 @@ interface PendingRequest<Request> {
  * it is sent, and stays until the server has accepted or refused it.
  */
 export function createIdempotentRequest<Request, Result>(
-  storage: KeyValueStorage,
+  storage: SecureStorage,
   storageKey: string,
   send: (request: Request, idempotencyKey: string) => Promise<Result>,
 ) {

@@ -19,6 +19,20 @@ export function createScopedStorage(storage: KeyValueStorage, prefix: string): K
   };
 }
 
-export function createProfileStorage(storage: KeyValueStorage, profileId: string): KeyValueStorage {
-  return createScopedStorage(storage, `profiles/${profileId}/`);
+export interface ProfileStorage extends KeyValueStorage {
+  /** Removes every key, and drops the later writes of work that is still running. */
+  erase(): Promise<void>;
+}
+
+export function createProfileStorage(storage: KeyValueStorage, profileId: string): ProfileStorage {
+  const scoped = createScopedStorage(storage, `profiles/${profileId}/`);
+  let isErased = false;
+  return {
+    ...scoped,
+    setItem: async (key, value) => (isErased ? undefined : scoped.setItem(key, value)),
+    async erase() {
+      isErased = true;
+      await scoped.removeMany(await scoped.getAllKeys());
+    },
+  };
 }

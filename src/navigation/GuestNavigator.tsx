@@ -1,3 +1,4 @@
+import { EnterTransferCodeScreen } from '../screens/account/EnterTransferCodeScreen';
 import { RegisterScreen } from '../screens/onboarding/RegisterScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { SignedOutScreen } from '../screens/session/SignedOutScreen';
@@ -13,6 +14,7 @@ export function GuestNavigator({ isSignedOut }: { isSignedOut: boolean }) {
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
       )}
       <Stack.Screen name="Register" component={RegisterScreen} />
+      <Stack.Screen name="EnterTransferCode" component={EnterTransferCodeScreen} />
     </Stack.Navigator>
   );
 }

@@ -2,6 +2,10 @@ import { GradientScreen } from '../components/layout/GradientScreen';
 import { QueryFallback } from '../components/QueryState';
 import { useProfileQuery } from '../hooks/profileQueries';
 import { useServices } from '../hooks/services';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
+import { EnterTransferCodeScreen } from '../screens/account/EnterTransferCodeScreen';
+import { IssueTransferCodeScreen } from '../screens/account/IssueTransferCodeScreen';
+import { RecoveryCodeScreen } from '../screens/account/RecoveryCodeScreen';
 import { CheckinScreen } from '../screens/events/CheckinScreen';
 import { EventScreen } from '../screens/events/EventScreen';
 import { EventsScreen } from '../screens/events/EventsScreen';
@@ -10,6 +14,14 @@ import { ExchangeDetailScreen } from '../screens/exchange/ExchangeDetailScreen';
 import { ExchangeScreen } from '../screens/exchange/ExchangeScreen';
 import { ExchangesScreen } from '../screens/exchange/ExchangesScreen';
 import { UnsentChangesScreen } from '../screens/home/UnsentChangesScreen';
+import { AppearanceScreen } from '../screens/more/AppearanceScreen';
+import { EditProfileScreen } from '../screens/more/EditProfileScreen';
+import { HelpScreen } from '../screens/more/HelpScreen';
+import { LanguageScreen } from '../screens/more/LanguageScreen';
+import { PointsHelpScreen } from '../screens/more/PointsHelpScreen';
+import { PrivacyScreen } from '../screens/more/PrivacyScreen';
+import { StepsHelpScreen } from '../screens/more/StepsHelpScreen';
+import { TermsScreen } from '../screens/more/TermsScreen';
 import { NoticeScreen } from '../screens/notices/NoticeScreen';
 import { NoticesScreen } from '../screens/notices/NoticesScreen';
 import { PermissionsScreen } from '../screens/onboarding/PermissionsScreen';
@@ -56,6 +68,18 @@ export function ResidentNavigator() {
       <Stack.Screen name="ExchangeDetail" component={ExchangeDetailScreen} />
       <Stack.Screen name="HealthEntry" component={HealthEntryScreen} />
       <Stack.Screen name="EditHealthRecord" component={EditRecordScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="Appearance" component={AppearanceScreen} />
+      <Stack.Screen name="Language" component={LanguageScreen} />
+      <Stack.Screen name="Help" component={HelpScreen} />
+      <Stack.Screen name="PointsHelp" component={PointsHelpScreen} />
+      <Stack.Screen name="StepsHelp" component={StepsHelpScreen} />
+      <Stack.Screen name="Terms" component={TermsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="IssueTransferCode" component={IssueTransferCodeScreen} />
+      <Stack.Screen name="EnterTransferCode" component={EnterTransferCodeScreen} />
+      <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

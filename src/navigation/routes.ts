@@ -43,7 +43,17 @@ export type RootParams = {
   Notices: undefined;
   Notice: { noticeId: string };
 
+  EditProfile: undefined;
+  Appearance: undefined;
+  Language: undefined;
+  Help: undefined;
+  PointsHelp: undefined;
   StepsHelp: undefined;
+  Terms: undefined;
+  Privacy: undefined;
+  IssueTransferCode: undefined;
+  RecoveryCode: undefined;
+  DeleteAccount: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;

@@ -1,4 +1,5 @@
 import type { FakeRoutes } from '../routeTypes';
+import { accountRoutes } from './account';
 import { activityRoutes } from './activity';
 import { eventRoutes } from './events';
 import { exchangeRoutes } from './exchanges';
@@ -10,6 +11,7 @@ import { rankingRoutes } from './ranking';
 import { walkRoutes } from './walks';
 
 export const routes: FakeRoutes = {
+  ...accountRoutes,
   ...activityRoutes,
   ...exchangeRoutes,
   ...eventRoutes,

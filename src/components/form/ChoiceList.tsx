@@ -1,5 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '../AppText';
@@ -13,7 +14,11 @@ export interface Choice<Value> {
 export interface ChoiceGroupProps<Value> {
   /** Names the group for screen readers. */
   label: string;
-  choices: readonly (Choice<Value> & { description?: string; icon?: IconGlyph })[];
+  choices: readonly (Choice<Value> & {
+    description?: string;
+    icon?: IconGlyph;
+    leading?: ReactNode;
+  })[];
   value: Value | undefined;
   onChange(value: Value): void;
 }
@@ -37,6 +42,7 @@ export function ChoiceList<Value extends string>({
             onPress={() => onChange(choice.value)}
             className={`min-h-14 flex-row items-center gap-3 rounded-card border-2 bg-surface p-3 active:opacity-70 ${isChosen ? 'border-primary' : 'border-border'}`}
           >
+            {choice.leading}
             {choice.icon && <IconTile glyph={choice.icon} />}
             <View className="flex-1 pl-1">
               <AppText weight={isChosen ? 'medium' : 'regular'}>{choice.label}</AppText>

@@ -8,6 +8,7 @@ import { useDailyActivity } from '../../hooks/activityQueries';
 import { useClockValue, useToday } from '../../hooks/clock';
 import { useAccount, useServices } from '../../hooks/services';
 import { addDays, getWeekStart, toWallClock } from '../../models/dates';
+import { RecoverySuggestion } from '../account/RecoverySuggestion';
 import { NoticeBell } from '../notices/NoticeBell';
 import { WalkStatusCard } from '../walks/WalkStatusCard';
 import { BalanceCard } from './BalanceCard';
@@ -59,6 +60,7 @@ export function HomeScreen() {
       <BalanceCard />
       <Shortcuts />
       <WeekCard weekStart={weekStart} today={today} days={days} />
+      <RecoverySuggestion />
     </TabScreen>
   );
 }

@@ -1,0 +1,28 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconTile, type IconGlyph } from '../../components/Icon';
+
+interface TopicCardProps {
+  icon: IconGlyph;
+  title: string;
+  body: string;
+}
+
+/** A paragraph under an icon and a heading. children are its buttons. */
+export function TopicCard({ icon, title, body, children }: PropsWithChildren<TopicCardProps>) {
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <IconTile glyph={icon} />
+        <AppText role="heading" variant="heading" className="flex-1">
+          {title}
+        </AppText>
+      </View>
+      <AppText>{body}</AppText>
+      {children}
+    </Card>
+  );
+}
