@@ -35,6 +35,36 @@ test(
   },
 );
 
+test(
+  'in airplane mode a record is saved, the ranking is cached, and the record is sent later',
+  { tag: '@acceptance-11' },
+  async ({ app, page, server }) => {
+    const { token } = await app.installRegistered();
+    const days = [{ date: '2027-01-15', steps: 9000, source: 'health' }];
+    await server.send('PUT', '/activity', { token, body: { days } });
+    await server.setTime('2027-01-15T12:15:00+09:00');
+    await server.runJob('rebuild-ranking');
+    await app.openTab('Ranking');
+    await app.getText('Updated 12:15').waitFor();
+
+    await app.setPhone({ isOnline: false });
+    await page.context().setOffline(true);
+    await addRecord(app, { Weight: '65' });
+    await expect(getGraph(app, 'Weight').locator('circle')).toHaveCount(1);
+    await expect(app.getButton(/65\.0 kg.*Waiting to send/)).toBeVisible();
+    await app.openTab('Ranking');
+    await expect(page.getByLabel('Your rank: 1 of 1, with 9,000 steps')).toBeVisible();
+    await expect(app.getText('Updated 12:15')).toBeVisible();
+    expect(await listStoredRecords(server)).toEqual([]);
+
+    await page.context().setOffline(false);
+    await app.setPhone({ isOnline: true });
+    await app.openTab('Records');
+    await expect.poll(() => listStoredRecords(server)).toEqual([{ weight_kg: 65, bmi: 22.5 }]);
+    await expect(app.getText('Waiting to send')).toHaveCount(0);
+  },
+);
+
 test('a record added and edited offline survives a restart and is sent as edited', async ({
   app,
   server,

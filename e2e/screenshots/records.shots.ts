@@ -11,7 +11,7 @@ test.describe('with history', () => {
     await getGraph(app, 'Steps').waitFor();
     await captureScreen(page, 'records-steps');
     await app.press('Previous month');
-    for (const name of ['Distance', 'Weight', 'BMI', 'Blood pressure']) {
+    for (const name of ['Distance', 'Weight', 'Blood pressure']) {
       await chooseGraph(app, name);
       await getGraph(app, name).click();
       await captureScreen(page, `records-${name.toLowerCase().replace(' ', '-')}`);
@@ -34,8 +34,8 @@ test.describe('with history', () => {
     await app.press('Back');
 
     await app.setPhone({ isOnline: false });
-    await addRecord(app, { Weight: '54.15' });
-    await getGraph(app, 'Weight').waitFor();
+    await addRecord(app, { 'Muscle mass': '47.55' });
+    await getGraph(app, 'Muscle mass').waitFor();
     await app.getText('Record saved').waitFor({ state: 'hidden' });
     await captureScreen(page, 'records-offline');
   });

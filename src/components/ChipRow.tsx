@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -16,10 +16,11 @@ export function ChipRow<Value extends string | number>({
 }: ChoiceGroupProps<Value>) {
   const scrollRef = useRef<ScrollView>(null);
   const offsetsByValue = useRef(new Map<Value, number>());
-  useEffect(() => {
+  const revealChosenChip = useCallback(() => {
     const offset = offsetsByValue.current.get(value) ?? 0;
     scrollRef.current?.scrollTo({ x: Math.max(offset - chosenChipInset, 0) });
   }, [value]);
+  useEffect(revealChosenChip, [revealChosenChip]);
 
   return (
     <ScrollView
@@ -36,9 +37,10 @@ export function ChipRow<Value extends string | number>({
               key={choice.value}
               role="radio"
               aria-checked={isChosen}
-              onLayout={event =>
-                offsetsByValue.current.set(choice.value, event.nativeEvent.layout.x)
-              }
+              onLayout={event => {
+                offsetsByValue.current.set(choice.value, event.nativeEvent.layout.x);
+                revealChosenChip();
+              }}
               onPress={() => onChange(choice.value)}
               className={`min-h-12 justify-center rounded-full px-4 active:opacity-70 ${isChosen ? 'bg-primary' : 'bg-surface'}`}
             >

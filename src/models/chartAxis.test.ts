@@ -20,7 +20,7 @@ test('ticks half a unit apart get a decimal', () => {
   });
 });
 
-test('any line axis contains its values and has two to five ticks', () => {
+test('any line axis contains its values and has two to six ticks', () => {
   const drawUniform = createUniformGenerator(1);
   for (let run = 0; run < 1000; run += 1) {
     const lowest = 20 + drawUniform() * 100;
@@ -28,6 +28,6 @@ test('any line axis contains its values and has two to five ticks', () => {
     const { min, max, ticks } = computeLineAxis([lowest, highest], 1.5);
     expect(min).toBeLessThan(lowest);
     expect(max).toBeGreaterThan(highest);
-    expect([2, 3, 4, 5]).toContain(ticks.length);
+    expect([2, 3, 4, 5, 6]).toContain(ticks.length);
   }
 });

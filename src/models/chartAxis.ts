@@ -7,7 +7,8 @@ export interface Axis {
   fractionDigits: number;
 }
 
-const maxIntervalCount = 4;
+// A step can be 2.5 times the minimum, so fewer intervals could leave a single tick.
+const maxIntervalCount = 5;
 // Keeps a line's highest and lowest markers off the edges.
 const linePaddingRatio = 0.1;
 

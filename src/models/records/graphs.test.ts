@@ -26,7 +26,18 @@ test("a record without the graph's quantity makes no point", () => {
 
 test('a day without steps makes no bar', () => {
   const day = { date: '2027-01-10', steps: 0, distanceM: 0, kcal: 0, source: 'health' as const };
-  expect(toActivityDays([day])).toEqual([]);
+  expect(toActivityDays([day], graphs.steps)).toEqual([]);
+});
+
+test('a day of the distance graph has only its kilometers', () => {
+  const day = {
+    date: '2027-01-10',
+    steps: 8000,
+    distanceM: 6100,
+    kcal: 180,
+    source: 'health' as const,
+  };
+  expect(toActivityDays([day], graphs.distance)[0]?.values).toEqual({ distanceKm: 6.1 });
 });
 
 test('each quantity is averaged over the days that have it', () => {

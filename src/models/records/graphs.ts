@@ -43,12 +43,12 @@ function hasValue(source: Values, { quantities }: Graph): boolean {
 }
 
 /** A day without steps is a day on which nothing was counted, so it is left out of averages. */
-export function toActivityDays(days: Schemas['DailyActivity'][]): GraphDay[] {
+export function toActivityDays(days: Schemas['DailyActivity'][], graph: Graph): GraphDay[] {
   return days
     .filter(({ steps }) => steps > 0)
     .map(({ date, steps, distanceM, kcal }) => ({
       date,
-      values: { steps, distanceKm: distanceM / 1000, kcal },
+      values: pickValues({ steps, distanceKm: distanceM / 1000, kcal }, graph.quantities),
     }));
 }
 

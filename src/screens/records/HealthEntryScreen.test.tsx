@@ -62,9 +62,9 @@ test('going back with typed input asks first', async () => {
 });
 
 test('a save that the phone cannot store is reported and keeps the input', async () => {
-  const { diskContents } = await openForm();
+  const { services } = await openForm();
   await typeText('Weight', '65');
-  Object.preventExtensions(diskContents);
+  jest.spyOn(services.device.storage, 'setItem').mockRejectedValueOnce(new Error('disk is full'));
   await press('Save');
   expect(await screen.findByText('Your phone could not finish that')).toBeOnTheScreen();
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('65');

@@ -7,9 +7,8 @@ import { AppText } from '../../components/AppText';
 import { Card, CardSlice } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { StackFrame } from '../../components/layout/StackScreen';
-import { ListRow } from '../../components/ListRow';
 import { QueryFallback } from '../../components/QueryState';
-import { useFormatter, useToday } from '../../hooks/clock';
+import { useToday } from '../../hooks/clock';
 import { useHealthRecords } from '../../hooks/healthRecordQueries';
 import { getMonth } from '../../models/months';
 import { findGraphName } from '../../models/records/graphs';
@@ -18,14 +17,11 @@ import type { ScreenProps } from '../../navigation/routes';
 import { MonthPicker } from './MonthPicker';
 import { MonthStatusBanner } from './MonthStatusBanner';
 import { RecordForm } from './RecordForm';
-import { UnsentBadge } from './UnsentBadge';
-import { useValueText } from './valueText';
+import { RecordRow } from './RecordRow';
 
 /** The form for a new record, above one month's records. */
 export function HealthEntryScreen({ route, navigation }: ScreenProps<'HealthEntry'>) {
   const { t } = useTranslation('records');
-  const { formatDate } = useFormatter();
-  const { listReadings } = useValueText();
   const today = useToday();
   const [month, setMonth] = useState(route.params?.listMonth ?? getMonth(today));
   const { query, records } = useHealthRecords(month);
@@ -78,12 +74,8 @@ export function HealthEntryScreen({ route, navigation }: ScreenProps<'HealthEntr
         ListEmptyComponent={emptyContent}
         renderItem={({ item: record, index }) => (
           <CardSlice isFirst={index === 0} isLast={index === records.length - 1}>
-            <ListRow
-              title={formatDate(record.date, 'weekdayDayMonth')}
-              subtitle={listReadings(record)
-                .map(reading => reading.text)
-                .join(' · ')}
-              trailing={<UnsentBadge status={record.unsentStatus} />}
+            <RecordRow
+              record={record}
               onPress={() => navigation.navigate('EditHealthRecord', { record })}
             />
           </CardSlice>

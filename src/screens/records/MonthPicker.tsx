@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -35,7 +35,7 @@ export function MonthPicker({ month, onChange }: MonthPickerProps) {
         onPress={() => setIsSheetOpen(true)}
         className="min-h-12 flex-1 flex-row items-center justify-center gap-1 active:opacity-60"
       >
-        <AppText variant="heading" maxFontSizeMultiplier={1.4} className="shrink text-center">
+        <AppText variant="heading" maxFontSizeMultiplier={1.3} style={styles.monthName}>
           {name}
         </AppText>
         <Icon glyph={ChevronDown} color="textMuted" size={18} />
@@ -116,3 +116,8 @@ function Stepper({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Its scaling is capped, so that "September" fits between the arrows at 320 pt.
+  monthName: { flexShrink: 1, textAlign: 'center', fontSize: 18, lineHeight: 24 },
+});

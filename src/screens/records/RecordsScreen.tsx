@@ -34,7 +34,7 @@ export function RecordsScreen({ route, navigation }: BottomTabScreenProps<TabPar
   const health = useHealthRecords(month);
   const { query, days } =
     graph.shape === 'bar'
-      ? { query: activity.query, days: toActivityDays(activity.days) }
+      ? { query: activity.query, days: toActivityDays(activity.days, graph) }
       : { query: health.query, days: toBodyDays(health.records, graph) };
 
   return (
