@@ -68,7 +68,7 @@ test('explains a balance that has dropped meanwhile', async () => {
   expect(await screen.findByText(/Your balance has changed/)).toBeOnTheScreen();
 });
 
-test('explains a reward that was withdrawn meanwhile', async () => {
+test('says so when the only reward was withdrawn meanwhile', async () => {
   const testPhone = await createPhoneWithPoints(520);
   await openExchange(testPhone);
   getRewardOptions(testPhone.backend.state).A = [];
