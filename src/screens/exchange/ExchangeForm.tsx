@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { limits } from '../../api/generated/limits';
 import type { Schemas } from '../../api/types';
@@ -39,6 +40,7 @@ export function ExchangeForm({
   const [chosenId, setChosenId] = useState<string>();
   const [requestedUnits, setRequestedUnits] = useState(1);
   const [isConfirming, setIsConfirming] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
 
   const option = options.find(({ id }) => id === chosenId) ?? defaultOption;
   const quote = computeQuote(
@@ -48,6 +50,17 @@ export function ExchangeForm({
     limits.ExchangeRequest.units.maximum,
   );
   const isAffordable = quote.balanceAfter >= 0;
+
+  function submit() {
+    submission.mutate(
+      { optionId: option.id, units: quote.units },
+      {
+        // The banner that explains the failure is at the top.
+        onError: () => scrollRef.current?.scrollTo({ y: 0 }),
+        onSettled: () => setIsConfirming(false),
+      },
+    );
+  }
 
   const footer = replay.error ? (
     <Button label={t('checkAgain')} onPress={replay.mutate} />
@@ -61,7 +74,7 @@ export function ExchangeForm({
   );
 
   return (
-    <StackScreen title={t('title')} footer={footer} onRefresh={onRefresh}>
+    <StackScreen title={t('title')} footer={footer} scrollRef={scrollRef} onRefresh={onRefresh}>
       <ExchangeBanner submissionError={submission.error} replayError={replay.error} />
       <AppText role="heading" variant="heading" className="px-3 py-1">
         {t('chooseReward')}
@@ -85,12 +98,7 @@ export function ExchangeForm({
         message={t('confirm.message', { count: quote.points })}
         confirmLabel={t('confirm.accept')}
         isPending={submission.isPending}
-        onConfirm={() =>
-          submission.mutate(
-            { optionId: option.id, units: quote.units },
-            { onSettled: () => setIsConfirming(false) },
-          )
-        }
+        onConfirm={submit}
         onClose={() => setIsConfirming(false)}
       />
     </StackScreen>

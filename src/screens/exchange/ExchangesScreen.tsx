@@ -66,10 +66,12 @@ export function ExchangesScreen({ navigation }: ScreenProps<'Exchanges'>) {
               title={t('reward', { name: localize(option.name), units })}
               subtitle={formatInstant(createdAt, 'full')}
               trailing={
-                <Badge
-                  label={t(`points:exchangeStatus.${status}`)}
-                  tone={exchangeStatuses[status].tone}
-                />
+                <View className="w-full flex-row">
+                  <Badge
+                    label={t(`points:exchangeStatus.${status}`)}
+                    tone={exchangeStatuses[status].tone}
+                  />
+                </View>
               }
               onPress={() => navigation.navigate('ExchangeDetail', { exchangeId: id })}
             />

@@ -2,7 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import ShareIcon from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform, Share, View } from 'react-native';
+import { Linking, Share, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { AppText } from '../../components/AppText';
@@ -12,9 +12,7 @@ import { Card } from '../../components/Card';
 import { showToast } from '../../components/Toast';
 import { useFormatter, useToday } from '../../hooks/clock';
 import { useServices } from '../../hooks/services';
-
-// A monospace font tells 0 from O and 1 from l.
-const codeFont = { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) };
+import { CodeText } from './CodeText';
 
 interface GiftCodeCardProps {
   title: string;
@@ -50,16 +48,7 @@ export function GiftCodeCard({ title, giftCode: { code, expiresOn } }: GiftCodeC
         )}
       </View>
       <View className="rounded-control bg-background px-3 py-5">
-        <AppText
-          selectable
-          variant={isLink ? 'body' : 'title'}
-          // A screen reader would otherwise read the code as words and large numbers.
-          accessibilityLabel={isLink ? code : code.split('').join(' ')}
-          className="text-center"
-          style={codeFont}
-        >
-          {code}
-        </AppText>
+        {isLink ? <AppText selectable>{code}</AppText> : <CodeText code={code} />}
       </View>
       {isLink && (
         <Button
