@@ -2,7 +2,6 @@ package csvimport
 
 import (
 	"regexp"
-	"slices"
 	"strconv"
 	"strings"
 	"time"
@@ -64,9 +63,16 @@ func cleanCells(record []string) []string {
 	return record[:length]
 }
 
-func (c Column) matches(header string) bool {
-	key := toHeaderKey(header)
-	return key == toHeaderKey(c.Name) || slices.ContainsFunc(c.Aliases, func(alias string) bool { return key == toHeaderKey(alias) })
+// indexColumnNames maps each accepted header, as toHeaderKey gives it, to its Column.Name.
+func indexColumnNames(columns []Column) map[string]string {
+	namesByKey := map[string]string{}
+	for _, column := range columns {
+		namesByKey[toHeaderKey(column.Name)] = column.Name
+		for _, alias := range column.Aliases {
+			namesByKey[toHeaderKey(alias)] = column.Name
+		}
+	}
+	return namesByKey
 }
 
 var headerPunctuationReplacer = strings.NewReplacer(" ", "", "\n", "", "_", "", "-", "", ".", "", ":", "", "*", "")

@@ -58,11 +58,10 @@ func openTable(text string, delimiter rune, titleRowCount int, columns []Column)
 	}
 	opened := table{reader: reader, columns: columns, header: cleanCells(header), indexesByName: map[string][]int{}}
 	opened.headerNumber, _ = reader.FieldPos(0)
+	namesByKey := indexColumnNames(columns)
 	for index, cell := range opened.header {
-		for _, column := range columns {
-			if column.matches(cell) {
-				opened.indexesByName[column.Name] = append(opened.indexesByName[column.Name], index)
-			}
+		if name, found := namesByKey[toHeaderKey(cell)]; found {
+			opened.indexesByName[name] = append(opened.indexesByName[name], index)
 		}
 	}
 	return opened
