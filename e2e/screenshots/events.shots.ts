@@ -18,6 +18,7 @@ test.describe('with demo data', () => {
     await app.getText('Coming up').waitFor();
     await captureScreen(page, 'events');
     await app.press(/Park walking month/);
+    await page.getByRole('img', { name: 'Park walking month' }).first().waitFor();
     await captureScreen(page, 'event');
     await app.press('Check in');
     await captureScreen(page, 'checkin-scan');

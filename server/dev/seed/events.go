@@ -28,6 +28,11 @@ var demoEvents = []demoEvent{
 }
 
 func (d *demo) loadEvents(ctx context.Context) error {
+	imageID, err := d.saveLandscape(ctx)
+	if err != nil {
+		return err
+	}
+	imageIDByTitle := map[string]*uuid.UUID{"Park walking month": &imageID}
 	year, month, day := d.now.Date()
 	for _, municipality := range []string{"A", "B"} {
 		for _, plan := range demoEvents {
@@ -35,7 +40,7 @@ func (d *demo) loadEvents(ctx context.Context) error {
 			d.clock.Set(d.now.AddDate(0, 0, min(plan.startDay, 0)-7))
 			created, err := d.services.Event.Create(ctx, getStaffActor(audit.Operator, municipality), municipality, event.Fields{
 				Title: plan.title, Venue: plan.venue, Description: plan.description, Points: plan.points, CodeMode: plan.codeMode,
-				StartsAt: startsAt, EndsAt: startsAt.AddDate(0, 0, plan.dayCount-1).Add(2 * time.Hour),
+				ImageID: imageIDByTitle[plan.title], StartsAt: startsAt, EndsAt: startsAt.AddDate(0, 0, plan.dayCount-1).Add(2 * time.Hour),
 			})
 			if err != nil {
 				return err

@@ -97,9 +97,10 @@ func insert(ctx context.Context, tx postgres.Tx, candidate Candidate, now time.T
 	if err != nil {
 		return db.Checkup{}, err
 	}
-	entryID, err := account.Append(ctx, ledger.Entry{
-		Kind: candidate.Kind, Amount: PointsOf(candidate.Kind), Pending: true, RefID: &checkupID, Municipality: resident.Municipality,
-	})
+	if account.Profile.Municipality != resident.Municipality {
+		return db.Checkup{}, problem.New(problem.OtherMunicipality, "profile changed municipality after validation")
+	}
+	entryID, err := account.Append(ctx, ledger.Entry{Kind: candidate.Kind, Amount: PointsOf(candidate.Kind), Pending: true, RefID: &checkupID})
 	if err != nil {
 		return db.Checkup{}, err
 	}

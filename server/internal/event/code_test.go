@@ -90,3 +90,8 @@ func TestScansBeforeTheStartDoNotCountTowardTheLimit(t *testing.T) {
 	s.SetTime("2027-01-15T10:00:00+09:00")
 	assert.NoError(t, s.checkIn(s.getCurrentCode()))
 }
+
+func TestQRPayloadNamesTheEventAndTheCode(t *testing.T) {
+	s := newScenario(t, event.ModePoster)
+	assert.Equal(t, "sanpoint:checkin:"+s.event.ID.String()+":"+s.getCurrentCode(), s.Event.GetCode(s.event).Payload)
+}

@@ -62,9 +62,9 @@
           <td><input type="checkbox" name="ids" value="{{.Checkup.ID}}" data-select-row aria-label="{{t "checkups.select" "Nickname" .Nickname}}"></td>
           {{end}}
           <th scope="row">{{.Nickname}}<small>{{participantNumber .ParticipantNumber}}</small></th>
-          <td>{{template "checkupKind" .Checkup.Kind}}</td>
+          <td class="nowrap">{{template "checkupKind" .Checkup.Kind}}</td>
           <td class="nowrap">{{date .Checkup.TakenOn}}</td>
-          <td class="muted">{{dateTime .Checkup.CreatedAt}}</td>
+          <td class="muted nowrap">{{dateTime .Checkup.CreatedAt}}</td>
           {{if $isPending}}
           <td class="cell-actions">
             {{if .Suspended}}<span class="badge warning">{{t "checkups.suspended"}}</span>

@@ -21,7 +21,7 @@
         <tr>
           <th scope="row">{{.Resident.Nickname}}</th>
           <td class="nowrap">{{participantNumber .Resident.ParticipantNumber}}</td>
-          <td>{{template "checkupKind" .Kind}}</td>
+          <td class="nowrap">{{template "checkupKind" .Kind}}</td>
           <td class="nowrap">{{date .TakenOn}}</td>
         </tr>
         {{end}}

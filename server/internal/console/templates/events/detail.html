@@ -9,6 +9,7 @@
 <form method="post" action="/console/events/{{.ID}}/cancel">
   <button class="button danger" data-confirm="{{t "events.cancelQuestion"}}">{{t "events.cancel"}}</button>
 </form>
+<a class="button primary" href="/console/events/{{.ID}}/code">{{icon "qr-code"}}{{t (print "events.open." .CodeMode)}}</a>
 {{end}}
 {{end}}{{end}}
 {{end}}
@@ -50,7 +51,6 @@
   <h2>{{t "events.codeMode"}}</h2>
   <p class="muted">{{t (print "events.modeAdvice." .CodeMode)}}</p>
   <form method="post" action="/console/events/{{.ID}}/reissue" class="row">
-    <a class="button primary" href="/console/events/{{.ID}}/code">{{icon "qr-code"}}{{t (print "events.open." .CodeMode)}}</a>
     <button class="button" data-confirm="{{t "events.reissueQuestion"}}">{{t "events.reissue"}}</button>
   </form>
 </section>
