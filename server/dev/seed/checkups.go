@@ -22,7 +22,7 @@ func (d *demo) loadCheckups(ctx context.Context) error {
 	for _, session := range sessions {
 		d.clock.Set(d.now.AddDate(0, 0, -session.daysAgo))
 		for _, resident := range d.residents[:session.residentCount] {
-			_, err := d.services.Checkup.Create(ctx, getStaffActor(audit.Operator, resident.Municipality), resident.Municipality, checkup.Input{
+			_, err := d.services.Checkup.Create(ctx, GetStaffActor(audit.Operator, resident.Municipality), resident.Municipality, checkup.Input{
 				ParticipantNumber: resident.ParticipantNumber, Kind: session.kind, TakenOn: calendar.Date(d.services.Clock.Now()),
 			})
 			if err != nil {
@@ -33,7 +33,7 @@ func (d *demo) loadCheckups(ctx context.Context) error {
 			continue
 		}
 		for _, municipality := range []string{"A", "B"} {
-			if _, err := d.services.Checkup.ConfirmAll(ctx, getStaffActor(audit.Operator, municipality), municipality, d.now); err != nil {
+			if _, err := d.services.Checkup.ConfirmAll(ctx, GetStaffActor(audit.Operator, municipality), municipality, d.now); err != nil {
 				return err
 			}
 		}

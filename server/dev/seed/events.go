@@ -38,7 +38,7 @@ func (d *demo) loadEvents(ctx context.Context) error {
 		for _, plan := range demoEvents {
 			startsAt := time.Date(year, month, day+plan.startDay, 10, 0, 0, 0, d.now.Location())
 			d.clock.Set(d.now.AddDate(0, 0, min(plan.startDay, 0)-7))
-			created, err := d.services.Event.Create(ctx, getStaffActor(audit.Operator, municipality), municipality, event.Fields{
+			created, err := d.services.Event.Create(ctx, GetStaffActor(audit.Operator, municipality), municipality, event.Fields{
 				Title: plan.title, Venue: plan.venue, Description: plan.description, Points: plan.points, CodeMode: plan.codeMode,
 				ImageID: imageIDByTitle[plan.title], StartsAt: startsAt, EndsAt: startsAt.AddDate(0, 0, plan.dayCount-1).Add(2 * time.Hour),
 			})

@@ -53,7 +53,7 @@ func (d *demo) importGiftCodes(ctx context.Context, municipality, optionID strin
 	for range codeCount {
 		lines = append(lines, strings.Join([]string{typedcode.Generate(4), typedcode.Generate(4), typedcode.Generate(4), typedcode.Generate(4)}, "-"))
 	}
-	actor := getStaffActor(audit.Operator, municipality)
+	actor := GetStaffActor(audit.Operator, municipality)
 	_, token, err := d.services.Exchange.PreviewImport(ctx, actor, exchange.Upload{
 		OptionID: optionID, BatchName: d.now.Format("Order 2006-01"), ExpiresOn: new(calendar.FiscalYearEnd(calendar.FiscalYear(d.now) + 1)),
 		File: strings.NewReader(strings.Join(lines, "\n")),
@@ -86,7 +86,7 @@ func (d *demo) loadExchange(ctx context.Context, index int, resident db.Profile)
 	}
 
 	d.clock.Set(created.Exchange.CreatedAt.Add(exchangeSpacing / 2))
-	actor := getStaffActor(audit.Operator, resident.Municipality)
+	actor := GetStaffActor(audit.Operator, resident.Municipality)
 	switch {
 	case index%15 == 14:
 		rejection := exchange.Rejection{Reason: "You asked us by phone to cancel this request.", AcceptsExpiredRefund: true}
@@ -104,7 +104,7 @@ func (d *demo) raiseBalance(ctx context.Context, resident db.Profile, minBalance
 	if err != nil || summary.Balance >= minBalance {
 		return err
 	}
-	return d.services.Participant.Correct(ctx, getStaffActor(audit.Manager, resident.Municipality), resident.ID, participant.Correction{
+	return d.services.Participant.Correct(ctx, GetStaffActor(audit.Manager, resident.Municipality), resident.ID, participant.Correction{
 		Amount: minBalance - summary.Balance, Reason: "Points from the paper stamp card", IdempotencyKey: uuid.New(),
 	})
 }

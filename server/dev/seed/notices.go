@@ -50,7 +50,7 @@ func (d *demo) loadNotices(ctx context.Context) error {
 }
 
 func (d *demo) loadNotice(ctx context.Context, demoNotice demoNotice) error {
-	admin := getStaffActor(audit.Admin, "")
+	admin := GetStaffActor(audit.Admin, "")
 	publishAt := time.Date(d.now.Year(), d.now.Month(), d.now.Day()-demoNotice.daysAgo, 10, 0, 0, 0, d.now.Location())
 	d.clock.Set(slices.MinFunc([]time.Time{publishAt, d.now}, time.Time.Compare))
 	if demoNotice.hasImage {

@@ -29,7 +29,7 @@ func LoadStaff(ctx context.Context, services *services.Services) error {
 		_, err := services.Database.Pool.Exec(ctx, `
 			INSERT INTO staff (id, email, name, role, municipality, password_hash, created_at)
 			VALUES ($1, $2, $3, $4, nullif($5, ''), $6, $7)`,
-			getStaffActor(login.Role, login.Municipality).StaffID, login.Email, login.Name, login.Role, login.Municipality,
+			GetStaffActor(login.Role, login.Municipality).StaffID, login.Email, login.Name, login.Role, login.Municipality,
 			passwordHash, services.Clock.Now())
 		if err != nil {
 			return fmt.Errorf("create staff login %s: %w", login.Email, err)
@@ -38,8 +38,8 @@ func LoadStaff(ctx context.Context, services *services.Services) error {
 	return nil
 }
 
-// getStaffActor returns the test login with role in municipality, which is "" for the admin.
-func getStaffActor(role audit.Role, municipality string) audit.Actor {
+// GetStaffActor returns the test login with role in municipality, which is "" for the admin.
+func GetStaffActor(role audit.Role, municipality string) audit.Actor {
 	staffID := uuid.NewSHA1(uuid.NameSpaceOID, []byte(string(role)+municipality))
 	return audit.Actor{StaffID: staffID, Role: role, Municipality: municipality}
 }

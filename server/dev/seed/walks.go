@@ -50,7 +50,7 @@ var (
 func (d *demo) loadWalks(ctx context.Context) error {
 	mallIDs := map[string]uuid.UUID{}
 	for _, municipality := range []string{"A", "B"} {
-		mallID, err := d.services.Mall.Create(ctx, getStaffActor(audit.Manager, municipality), municipality, demoMalls[municipality])
+		mallID, err := d.services.Mall.Create(ctx, GetStaffActor(audit.Manager, municipality), municipality, demoMalls[municipality])
 		if err != nil {
 			return err
 		}
