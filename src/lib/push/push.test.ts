@@ -1,9 +1,12 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { getExchanges } from '../../../dev/fakeBackend/routes/exchanges';
 import { getPushTokens, publishNotice } from '../../../dev/fakeBackend/routes/notices';
+import { createPointLine } from '../../../dev/fakeBackend/routes/points';
 import { emitNoticePush, emitPush } from '../../../dev/standIns/pushGateway';
 import { startTime } from '../../../dev/testing/sampleData';
 import { createRegisteredPhone, type TestPhone } from '../../../dev/testing/testPhone';
+import { createExchange } from '../../api/exchanges';
 import { runBackgroundTask } from '../backgroundTask';
 import { queryRoots } from '../query/roots';
 
@@ -124,6 +127,20 @@ test('a background fetch shows new notices', async () => {
   const { testPhone } = await createPhoneWithMissedNotices('New course');
   await runBackgroundTask(testPhone.services);
   expect(listTitles(testPhone)).toEqual(['New course']);
+});
+
+test('a background fetch announces a fulfilled exchange', async () => {
+  const testPhone = await createRegisteredPhone();
+  const resident = testPhone.getResident();
+  resident.pointLines.push(createPointLine({ date: '2027-01-10', kind: 'event', amount: 500 }));
+  await createExchange(testPhone.getAccount().api, { optionId: 'a-cashless', units: 1 }, 'key');
+  getExchanges(resident).forEach(exchange =>
+    Object.assign(exchange, { status: 'fulfilled', resolvedAt: anHourLater }),
+  );
+
+  await runBackgroundTask(testPhone.services);
+
+  expect(listTitles(testPhone)).toEqual(['Your reward is ready']);
 });
 
 test('a background fetch uploads new steps', async () => {

@@ -3,6 +3,10 @@
   overflow-wrap: anywhere;
 }
 
+th.notice-summary {
+  min-width: 16rem;
+}
+
 .notice-summary small {
   display: -webkit-box;
   -webkit-box-orient: vertical;
