@@ -15,7 +15,7 @@ export function ChipRow<Value extends string | number>({
   onChange,
 }: ChoiceGroupProps<Value>) {
   const scrollRef = useRef<ScrollView>(null);
-  const offsetsByValue = useRef(new Map<Value, number>());
+  const offsetsByValue = useRef(new Map<typeof value, number>());
   const revealChosenChip = useCallback(() => {
     const offset = offsetsByValue.current.get(value) ?? 0;
     scrollRef.current?.scrollTo({ x: Math.max(offset - chosenChipInset, 0) });

@@ -64,7 +64,7 @@ test('going back with typed input asks first', async () => {
 test('a save that the phone cannot store is reported and keeps the input', async () => {
   const { services } = await openForm();
   await typeText('Weight', '65');
-  jest.spyOn(services.device.storage, 'setItem').mockRejectedValueOnce(new Error('disk is full'));
+  jest.spyOn(services.device.storage, 'setItem').mockRejectedValue(new Error('disk is full'));
   await press('Save');
   expect(await screen.findByText('Your phone could not finish that')).toBeOnTheScreen();
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('65');

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -35,7 +35,12 @@ export function MonthPicker({ month, onChange }: MonthPickerProps) {
         onPress={() => setIsSheetOpen(true)}
         className="min-h-12 flex-1 flex-row items-center justify-center gap-1 active:opacity-60"
       >
-        <AppText variant="heading" maxFontSizeMultiplier={1.3} style={styles.monthName}>
+        {/* Its scaling is capped, so that "September" fits between the arrows at 320 pt. */}
+        <AppText
+          variant="heading"
+          maxFontSizeMultiplier={1.3}
+          className="shrink text-center !text-[18px] !leading-[24px]"
+        >
           {name}
         </AppText>
         <Icon glyph={ChevronDown} color="textMuted" size={18} />
@@ -116,8 +121,3 @@ function Stepper({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  // Its scaling is capped, so that "September" fits between the arrows at 320 pt.
-  monthName: { flexShrink: 1, textAlign: 'center', fontSize: 18, lineHeight: 24 },
-});
