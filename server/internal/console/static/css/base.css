@@ -11,6 +11,7 @@
 @layer base {
   :root {
     color-scheme: light;
+    --weight-medium: 500;
     --surface: #fff;
     --background: #ecf1f3;
     --text: #191d31;
@@ -28,6 +29,10 @@
     --danger: #c62f2f;
     --danger-container: #fdeeee;
     --gradient: linear-gradient(135deg, #abebeb, #78d0ff 35%, #c8faf2 70%, #c2ebf2);
+  }
+  /* Japanese system fonts often have no medium weight. */
+  :root:lang(ja) {
+    --weight-medium: 600;
   }
   @media screen and (prefers-color-scheme: dark) {
     :root {
@@ -85,14 +90,14 @@
   }
   h2 {
     font-size: 1.125rem;
-    font-weight: 500;
+    font-weight: var(--weight-medium);
   }
   h3 {
     font-size: 1rem;
-    font-weight: 500;
+    font-weight: var(--weight-medium);
   }
   strong {
-    font-weight: 500;
+    font-weight: var(--weight-medium);
   }
   small {
     font-size: 0.875rem;

@@ -13,7 +13,7 @@
     background: var(--tone-container);
     color: var(--tone);
     font-size: 0.9375rem;
-    font-weight: 500;
+    font-weight: var(--weight-medium);
     text-decoration: none;
   }
   .button.primary {
@@ -72,7 +72,7 @@
   .tabs a[aria-current] {
     background: var(--primary);
     color: var(--on-primary);
-    font-weight: 500;
+    font-weight: var(--weight-medium);
   }
 
   .segments {

@@ -60,7 +60,7 @@
     background: var(--tone-container);
     color: var(--tone);
     font-size: 0.8125rem;
-    font-weight: 500;
+    font-weight: var(--weight-medium);
     white-space: nowrap;
   }
   .tile {
@@ -87,7 +87,7 @@
   }
   .alert a {
     color: inherit;
-    font-weight: 500;
+    font-weight: var(--weight-medium);
   }
   .empty {
     display: grid;

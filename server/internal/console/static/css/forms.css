@@ -19,7 +19,7 @@
   .field > legend {
     padding: 0;
     font-size: 0.9375rem;
-    font-weight: 500;
+    font-weight: var(--weight-medium);
   }
   .field > legend {
     margin-bottom: 0.375rem;
@@ -47,7 +47,7 @@
     display: flex;
     gap: 0.375rem;
     color: var(--danger);
-    font-weight: 500;
+    font-weight: var(--weight-medium);
   }
   .field-error .icon {
     width: 1.125rem;
@@ -98,7 +98,7 @@
     background: var(--primary-container);
     color: var(--primary);
     font: inherit;
-    font-weight: 500;
+    font-weight: var(--weight-medium);
     cursor: pointer;
   }
   input:is([type='checkbox'], [type='radio']) {
@@ -129,7 +129,7 @@
   }
   .search {
     position: relative;
-    flex: 1 1 16rem;
+    flex: 1 1 12rem;
     max-width: 28rem;
   }
   .search .icon {

@@ -141,7 +141,7 @@
   .menu nav a[aria-current] {
     background: var(--primary-container);
     color: var(--primary);
-    font-weight: 500;
+    font-weight: var(--weight-medium);
   }
   .menu nav .badge {
     margin-left: auto;
@@ -179,7 +179,7 @@
       grid-template-columns: minmax(0, 1fr);
     }
   }
-  @media (width <= 56rem) {
+  @media screen and (width <= 56rem) {
     .workspace {
       display: block;
       background: none;

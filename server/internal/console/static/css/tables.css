@@ -17,7 +17,7 @@
     text-align: left;
   }
   th {
-    font-weight: 500;
+    font-weight: var(--weight-medium);
   }
   :is(th, td):first-child {
     padding-left: 0;
@@ -40,7 +40,7 @@
     border-top: 0;
   }
   tfoot {
-    font-weight: 500;
+    font-weight: var(--weight-medium);
   }
   td small,
   th small {
@@ -77,9 +77,18 @@
     padding-top: 0.75rem;
   }
 
-  @media (width <= 56rem) {
+  /* Japanese text wraps anywhere, so a squeezed column would be one character wide. */
+  @media screen and (width <= 56rem) {
     .table-scroll table {
-      min-width: 34rem;
+      width: max-content;
+      min-width: 100%;
+    }
+    .table-scroll :is(th, td) {
+      max-width: 17rem;
+    }
+    .table-scroll .cell-actions {
+      width: auto;
+      max-width: none;
     }
   }
   @media print {
