@@ -48,12 +48,12 @@ func (l *Log) List(ctx context.Context, actor Actor, filter Filter) ([]db.ListAu
 	return entries, nil
 }
 
-// ListStaff returns the staff who have an entry that actor can see.
+// ListStaff returns the staff who can act in municipality: its own, and the admins.
 func (l *Log) ListStaff(ctx context.Context, actor Actor, municipality string) ([]db.ListAuditedStaffRow, error) {
 	if err := actor.AuthorizeManager(municipality); err != nil {
 		return nil, err
 	}
-	staff, err := l.database.ListAuditedStaff(ctx, db.ListAuditedStaffParams{Municipality: municipality, IsAdmin: actor.Role == Admin})
+	staff, err := l.database.ListAuditedStaff(ctx, municipality)
 	if err != nil {
 		return nil, fmt.Errorf("list audited staff: %w", err)
 	}

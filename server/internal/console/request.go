@@ -57,6 +57,8 @@ func (r *request) selectMunicipality() {
 }
 
 // getPathID returns a UUID path parameter, or a NotFound error.
+//
+//nolint:unparam // name ties each call to its route's pattern, as with PathValue.
 func (r *request) getPathID(name string) (uuid.UUID, error) {
 	id, err := uuid.Parse(r.PathValue(name))
 	if err != nil {

@@ -16,10 +16,4 @@ ORDER BY entry.created_at DESC, entry.id DESC
 LIMIT @row_count::integer OFFSET @row_offset::integer;
 
 -- name: ListAuditedStaff :many
-SELECT staff.id, staff.name FROM staff
-WHERE EXISTS (
-    SELECT FROM audit_entries AS entry
-    WHERE entry.staff_id = staff.id
-        AND (entry.municipality = @municipality::text OR (entry.municipality IS NULL AND @is_admin::boolean))
-)
-ORDER BY staff.name, staff.id;
+SELECT id, name FROM staff WHERE municipality = @municipality::text OR municipality IS NULL ORDER BY name, id;
