@@ -30,7 +30,9 @@ export async function replayTrack(
   const recorder = createWalkRecorder({
     storage,
     now: () => nowMs,
-    saveWalk: async walk => void savedWalks.push(walk),
+    saveWalk: async walk => {
+      savedWalks.push(walk);
+    },
     sensors: {
       hasPedometer: () => stepCount !== undefined,
       observe(newListeners) {

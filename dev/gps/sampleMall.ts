@@ -8,7 +8,7 @@ export const mallOrigin: Position = [139.49, 35.7];
 export const sampleMall: Omit<Schemas['Mall'], 'joined'> = {
   id: '3b0e6d0c-58a1-4c55-9a52-0f6f4a1f7e11',
   name: { ja: 'あおばモール', en: 'Aoba Mall' },
-  address: { ja: 'あおば市中央2-4-1', en: '2-4-1 Central, Aoba' },
+  address: { ja: '青葉市中央2-4-1', en: '2-4-1 Central, Aoba' },
   description: {
     ja: '1階を一周すると約500 mです。',
     en: 'One lap of the ground floor is about 500 m.',

@@ -1,6 +1,7 @@
 import { scripts } from '../../dev/gps/scripts';
 import { allPermissionsGranted } from '../../dev/standIns/phone';
 import { captureScreen } from '../support/capture';
+import { captureConsolePage } from '../support/captureConsole';
 import { test } from '../support/fixtures';
 import { playFixes } from '../support/gps';
 
@@ -49,6 +50,18 @@ test('missing permissions', async ({ app, page }) => {
   await captureScreen(page, 'walk-without-background-location');
 });
 
+test('nothing cached', async ({ app, page }) => {
+  await app.installRegistered({ phone: { isLocationEnabled: false } });
+  await app.setPhone({ isOnline: false });
+  await app.press('Mall walking');
+  await app.getText('Connection needed').waitFor();
+  await captureScreen(page, 'mall-offline');
+  await app.setPhone({ isOnline: true });
+  await app.press('Past walks');
+  await app.getText('No walks yet').waitFor();
+  await captureScreen(page, 'walk-history-empty');
+});
+
 test('mall walking', async ({ app, page }) => {
   await app.installDemo();
   await app.press('Mall walking');
@@ -62,4 +75,12 @@ test('mall walking', async ({ app, page }) => {
   await app.press('Start walking');
   await playFixes(app, scripts.insideMall.slice(0, 300));
   await captureScreen(page, 'mall-recording');
+});
+
+test('console malls', async ({ openConsole }) => {
+  const staff = await openConsole('managerA');
+  await staff.goto('/malls');
+  await captureConsolePage(staff, 'malls');
+  await staff.page.getByRole('link', { name: 'Edit Aoba Mall' }).click();
+  await captureConsolePage(staff, 'mall-form');
 });

@@ -29,7 +29,7 @@ var (
 	demoMalls = map[string]mall.Fields{
 		"A": {
 			Name:    localized.Text{JA: "あおばモール", EN: "Aoba Mall"},
-			Address: localized.Text{JA: "あおば市中央2-4-1", EN: "2-4-1 Central, Aoba"},
+			Address: localized.Text{JA: "青葉市中央2-4-1", EN: "2-4-1 Central, Aoba"},
 			Description: localized.Text{
 				JA: "1階を一周すると約500 mです。段差がなく、ベンチと給水所があります。",
 				EN: "One lap of the ground floor is about 500 m. It is level, with benches and drinking water.",
@@ -63,9 +63,9 @@ func (d *demo) loadWalks(ctx context.Context) error {
 	}
 	for _, resident := range d.residents[:len(LoginNicknames)] {
 		for index := range walksPerLogin {
-			demoWalk := d.generateWalk(3*index+1, walkOrigin, 250+200*d.random.Float64())
+			demoWalk := d.generateWalk(3*index+1, walkOrigin, 250+200*d.random.Float64(), 1)
 			if index%4 == 2 {
-				demoWalk = d.generateWalk(3*index+1, mallCenter, 35)
+				demoWalk = d.generateWalk(3*index+1, mallCenter, 35, 5+d.random.IntN(4))
 				demoWalk.Kind, demoWalk.MallID = walk.KindMall, new(mallIDs["A"])
 			}
 			if err := d.services.Walk.Create(ctx, resident, demoWalk); err != nil {
@@ -77,11 +77,11 @@ func (d *demo) loadWalks(ctx context.Context) error {
 }
 
 // generateWalk returns a morning walk along an uneven loop around center.
-func (d *demo) generateWalk(daysAgo int, center orb.Point, radiusM float64) db.Walk {
+func (d *demo) generateWalk(daysAgo int, center orb.Point, radiusM float64, lapCount int) db.Walk {
 	const strideM, speedMps = 0.72, 1.15
 	phase := 2 * math.Pi * d.random.Float64()
 	var path orb.LineString
-	for bearing := 0.0; bearing < 345; bearing += 5 {
+	for bearing := 0.0; bearing < float64(360*lapCount-15); bearing += 5 {
 		angle := bearing * math.Pi / 180
 		scale := 1 + 0.25*math.Sin(2*angle+phase) + 0.12*math.Sin(5*angle+2*phase)
 		path = append(path, orb.Round(geo.PointAtBearingAndDistance(center, bearing, radiusM*scale)).(orb.Point))

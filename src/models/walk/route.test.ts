@@ -14,10 +14,7 @@ describe('thinRoute', () => {
       const route = createRoute(pointCount, 0);
       const thinned = thinRoute(route, 100);
       expect(thinned.length).toBeLessThanOrEqual(100);
-      expect([thinned[0], thinned[thinned.length - 1]]).toEqual([
-        route[0],
-        route[pointCount - 1],
-      ]);
+      expect([thinned[0], thinned[thinned.length - 1]]).toEqual([route[0], route[pointCount - 1]]);
     },
   );
 

@@ -14,6 +14,8 @@ import { useTheme } from '../../themes/ThemeProvider';
 import type { RouteMapProps } from '../routeMap';
 
 const marginFactor = 1.4;
+/** How long the camera stays where the resident has moved it. */
+const followDelayMs = 20_000;
 
 function toLatLng([longitude, latitude]: Position): LatLng {
   return { latitude, longitude };
@@ -35,13 +37,13 @@ export function GoogleRouteMap({ drawing, onTilesLoaded }: RouteMapProps) {
   const map = useRef<MapView>(null);
   // A camera that moved with every fix could keep the first tiles from finishing.
   const [hasTiles, setHasTiles] = useState(false);
-  const [isMovedByResident, setIsMovedByResident] = useState(false);
+  const lastGestureMs = useRef(-Infinity);
 
   useEffect(() => {
-    if (hasTiles && !isMovedByResident) {
+    if (hasTiles && Date.now() - lastGestureMs.current > followDelayMs) {
       map.current?.animateToRegion(toRegion(viewport));
     }
-  }, [hasTiles, isMovedByResident, viewport]);
+  }, [hasTiles, viewport]);
 
   return (
     <MapView
@@ -53,7 +55,11 @@ export function GoogleRouteMap({ drawing, onTilesLoaded }: RouteMapProps) {
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
-      onRegionChangeComplete={(_, { isGesture }) => isGesture && setIsMovedByResident(true)}
+      onRegionChangeComplete={(_, { isGesture }) => {
+        if (isGesture) {
+          lastGestureMs.current = Date.now();
+        }
+      }}
       onMapLoaded={() => {
         setHasTiles(true);
         onTilesLoaded();
