@@ -39,7 +39,7 @@ var (
 		},
 		"B": {
 			Name:        localized.Text{JA: "みなとプラザ", EN: "Minato Plaza"},
-			Address:     localized.Text{JA: "みなと町港1-8", EN: "1-8 Harbor, Minato"},
+			Address:     localized.Text{JA: "港町1-8", EN: "1-8 Harbor, Minato"},
 			Description: localized.Text{JA: "2階の海側通路がおすすめです。", EN: "The upper gallery has a view of the sea."},
 			OpensAt:     "10:00", ClosesAt: "20:00", Active: true,
 			Points: "35.6700, 139.5200", RadiusM: 120,
