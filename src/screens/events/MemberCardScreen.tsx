@@ -66,7 +66,9 @@ export function MemberCardScreen() {
             <AppText tone="textMuted" className="text-center">
               {t('memberCard.number')}
             </AppText>
-            <AppText variant="figure">{formatParticipantNumber(participantNumber)}</AppText>
+            <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+              {formatParticipantNumber(participantNumber)}
+            </AppText>
           </View>
         </View>
       </View>
