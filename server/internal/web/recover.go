@@ -1,6 +1,7 @@
 package web
 
 import (
+	"errors"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -16,10 +17,12 @@ func recoverPanic(logger *slog.Logger, w *statusRecorder, r *http.Request) {
 	if value == nil {
 		return
 	}
-	if value != http.ErrAbortHandler {
+	err, _ := value.(error)
+	isAborted := errors.Is(err, http.ErrAbortHandler)
+	if !isAborted {
 		logger.ErrorContext(r.Context(), "handler panicked", "panic", describePanic(value), "stack", string(debug.Stack()))
 	}
-	if w.status != 0 || value == http.ErrAbortHandler {
+	if w.status != 0 || isAborted {
 		// Dropping the connection keeps a truncated download from looking complete.
 		w.status = http.StatusInternalServerError
 		panic(http.ErrAbortHandler)
