@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { StackFrame } from '../../components/layout/StackScreen';
 import { ListRow } from '../../components/ListRow';
 import { QueryFallback, StaleDataBanner } from '../../components/QueryState';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
 import { useFormatter } from '../../hooks/clock';
 import { useExchangesQuery } from '../../hooks/exchangeQueries';
 import { useRefreshControl } from '../../hooks/refreshControl';
@@ -39,15 +40,6 @@ export function ExchangesScreen({ navigation }: ScreenProps<'Exchanges'>) {
   ) : (
     <QueryFallback query={query} />
   );
-  const footer = query.hasNextPage ? (
-    <Button
-      label={t('common:showMore')}
-      variant="surface"
-      className="mt-2.5"
-      isPending={query.isFetchingNextPage}
-      onPress={query.fetchNextPage}
-    />
-  ) : null;
 
   return (
     <StackFrame title={t('listTitle')}>
@@ -58,7 +50,7 @@ export function ExchangesScreen({ navigation }: ScreenProps<'Exchanges'>) {
         refreshControl={refreshControl}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyContent}
-        ListFooterComponent={footer}
+        ListFooterComponent={<ShowMoreButton query={query} />}
         renderItem={({ item: { id, option, units, status, createdAt }, index }) => (
           <CardSlice isFirst={index === 0} isLast={index === exchanges.length - 1}>
             <ListRow

@@ -2,18 +2,18 @@ import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { CardSlice } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { StackFrame } from '../../components/layout/StackScreen';
 import { QueryFallback, StaleDataBanner } from '../../components/QueryState';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
 import { useNoticeList, useTrimNoticeListOnUnmount } from '../../hooks/noticeQueries';
 import { useRefreshControl } from '../../hooks/refreshControl';
 import { NoticeRow } from './NoticeRow';
 import { NotificationsOffCard } from './NotificationsOffCard';
 
 export function NoticesScreen() {
-  const { t } = useTranslation(['notices', 'common']);
+  const { t } = useTranslation('notices');
   const { query, notices } = useNoticeList();
   const refreshControl = useRefreshControl(query.refetch);
   useTrimNoticeListOnUnmount();
@@ -30,15 +30,6 @@ export function NoticesScreen() {
   ) : (
     <QueryFallback query={query} />
   );
-  const footer = query.hasNextPage ? (
-    <Button
-      label={t('common:showMore')}
-      variant="surface"
-      className="mt-2.5"
-      isPending={query.isFetchingNextPage}
-      onPress={query.fetchNextPage}
-    />
-  ) : null;
 
   return (
     <StackFrame title={t('title')}>
@@ -48,7 +39,7 @@ export function NoticesScreen() {
         refreshControl={refreshControl}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyContent}
-        ListFooterComponent={footer}
+        ListFooterComponent={<ShowMoreButton query={query} />}
         renderItem={({ item, index }) => (
           <CardSlice isFirst={index === 0} isLast={index === notices.length - 1}>
             <NoticeRow notice={item} />

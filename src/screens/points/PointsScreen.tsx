@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { CardSlice } from '../../components/Card';
 import { ChipRow } from '../../components/ChipRow';
 import { EmptyState } from '../../components/EmptyState';
 import { TabFrame, useTabBarClearance } from '../../components/layout/TabScreen';
 import { QueryFallback, StaleDataBanner } from '../../components/QueryState';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useFormatter, useToday } from '../../hooks/clock';
 import { usePointHistoryQuery, usePointsQuery } from '../../hooks/pointQueries';
@@ -63,15 +63,6 @@ export function PointsScreen() {
   ) : (
     !pointsQuery.isLoadingError && <QueryFallback query={historyQuery} />
   );
-  const footer = historyQuery.hasNextPage ? (
-    <Button
-      label={t('common:showMore')}
-      variant="surface"
-      className="mt-2.5"
-      isPending={historyQuery.isFetchingNextPage}
-      onPress={historyQuery.fetchNextPage}
-    />
-  ) : null;
 
   return (
     <TabFrame title={t('common:tabs.Points')}>
@@ -82,7 +73,7 @@ export function PointsScreen() {
         refreshControl={refreshControl}
         ListHeaderComponent={header}
         ListEmptyComponent={<View className="mt-2.5">{emptyContent}</View>}
-        ListFooterComponent={footer}
+        ListFooterComponent={<ShowMoreButton query={historyQuery} />}
         onEndReached={() =>
           historyQuery.hasNextPage &&
           !historyQuery.isFetching &&
