@@ -45,14 +45,6 @@ func listReportPointLines(netLabelID string) []reportLine[report.PointFigures] {
 	}...)
 }
 
-func (b *reportTableBuilder) buildAccountTables(figures report.Report, now time.Time) []reportTable {
-	return []reportTable{
-		b.buildPointTable(figures.Period, figures.Points, now),
-		b.buildRewardTable("exchanges", reportExchangeLines, figures.Rewards),
-		b.buildRewardTable("codes", reportCodeLines, figures.Rewards),
-	}
-}
-
 func (b *reportTableBuilder) buildPointTable(period report.Period, points report.Points, now time.Time) reportTable {
 	netLabelID := "points.unspent"
 	if !period.IsFiscalYear() {

@@ -20,8 +20,8 @@ func (c *console) listReportRoutes() []route {
 
 type reportPage struct {
 	report.Report
-	Periods                    []report.Period
-	GroupTables, AccountTables []reportTable
+	Periods []report.Period
+	Tables  reportTables
 }
 
 // getReportPeriod defaults to the current fiscal year.
@@ -45,8 +45,7 @@ func (c *console) showReport(r *request) error {
 		return err
 	}
 	builder := reportTableBuilder{locale: r.locale}
-	page.GroupTables = builder.buildGroupTables(page.Participation)
-	page.AccountTables = builder.buildAccountTables(page.Report, c.services.Clock.Now())
+	page.Tables = builder.buildTables(page.Report, c.services.Clock.Now())
 	if builder.err != nil {
 		return builder.err
 	}
@@ -68,7 +67,7 @@ func (c *console) exportReport(r *request) error {
 	}
 	builder := reportTableBuilder{locale: r.locale}
 	heading := builder.buildHeading(view{Sidebar: sidebar}.MunicipalityName(r.municipality), figures)
-	tables := append(builder.buildGroupTables(figures.Participation), builder.buildAccountTables(figures, c.services.Clock.Now())...)
+	tables := builder.buildTables(figures, c.services.Clock.Now())
 	if builder.err != nil {
 		return builder.err
 	}
@@ -80,7 +79,7 @@ func (c *console) exportReport(r *request) error {
 	for _, line := range heading {
 		output.WriteRow(csvexport.NewText(line))
 	}
-	for _, table := range tables {
+	for _, table := range append(tables.Groups, tables.Points, tables.Exchanges, tables.Codes) {
 		table.writeCSV(output)
 	}
 	// A write error means that the client is gone, and nothing else can be sent to it.

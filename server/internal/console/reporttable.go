@@ -1,6 +1,11 @@
 package console
 
-import "sanpoint.app/server/internal/csvexport"
+import (
+	"time"
+
+	"sanpoint.app/server/internal/csvexport"
+	"sanpoint.app/server/internal/report"
+)
 
 // reportTable is one table of a report, already translated. The page and the CSV file show the same tables.
 type reportTable struct {
@@ -57,6 +62,20 @@ func (t reportTable) writeCSV(output csvexport.Writer) {
 type reportTableBuilder struct {
 	locale *locale
 	err    error
+}
+
+type reportTables struct {
+	Groups                   []reportTable
+	Points, Exchanges, Codes reportTable
+}
+
+func (b *reportTableBuilder) buildTables(figures report.Report, now time.Time) reportTables {
+	return reportTables{
+		Groups:    b.buildGroupTables(figures.Participation),
+		Points:    b.buildPointTable(figures.Period, figures.Points, now),
+		Exchanges: b.buildRewardTable("exchanges", reportExchangeLines, figures.Rewards),
+		Codes:     b.buildRewardTable("codes", reportCodeLines, figures.Rewards),
+	}
 }
 
 // translate takes a message ID without its "reports." prefix.

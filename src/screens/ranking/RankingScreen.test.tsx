@@ -64,10 +64,9 @@ test("does not present yesterday's cached list as today's", async () => {
   const testPhone = await openRanking(await createRegisteredPhone());
   await press('Today', 'radio');
   await screen.findByText('Riverside');
-  act(() => {
-    testPhone.phone.setState({ isOnline: false });
-    testPhone.setTime('2027-01-16T00:01:00+09:00');
-  });
+  act(() => testPhone.phone.setState({ isOnline: false, isForeground: false }));
+  testPhone.setTime('2027-01-16T00:01:00+09:00');
+  act(() => testPhone.phone.setState({ isForeground: true }));
   expect(await screen.findByText('This ranking is for 15 January, not today.')).toBeOnTheScreen();
   expect(screen.getByText('Updated 15 January, 12:00')).toBeOnTheScreen();
 });

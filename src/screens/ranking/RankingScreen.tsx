@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { CardSlice } from '../../components/Card';
 import { ChipRow } from '../../components/ChipRow';
@@ -31,25 +31,48 @@ export function RankingScreen() {
   const tabBarClearance = useTabBarClearance();
   const ranking = query.data;
   const rows = ranking?.rows ?? [];
-  const paddingBottom = tabBarClearance + (ranking?.own ? ownBarHeight : 0);
-  const contentStyle = useMemo(() => ({ paddingBottom, paddingHorizontal: 12 }), [paddingBottom]);
+  // The bar is pinned above the tab bar, unless large text would make it cover the list.
+  const maxPinnedHeight = useWindowDimensions().height / 5;
+  const isPinned = ranking?.own !== undefined && ownBarHeight <= maxPinnedHeight;
+  const listStyles = useMemo(
+    () => ({
+      // The rows disappear behind the pinned bar.
+      frame: { marginBottom: isPinned ? tabBarClearance + ownBarHeight / 2 : 0 },
+      content: {
+        paddingBottom: isPinned ? ownBarHeight / 2 + 10 : tabBarClearance,
+        paddingHorizontal: 12,
+      },
+    }),
+    [isPinned, ownBarHeight, tabBarClearance],
+  );
 
+  const ownBar = ranking?.own && (
+    <View onLayout={event => setOwnBarHeight(event.nativeEvent.layout.height)}>
+      <OwnRankBar row={ranking.own} participantCount={ranking.participantCount} />
+    </View>
+  );
   const header = (
     <View className="gap-2.5 pb-2.5">
-      <SegmentedControl
+      <SegmentedControl<RankingPeriod>
         label={t('period')}
         choices={rankingPeriods.map(value => ({ value, label: t(`periods.${value}`) }))}
         value={period}
         onChange={setPeriod}
       />
-      <ChipRow
+      <ChipRow<RankingScope>
         label={t('scope')}
         choices={rankingScopes.map(value => ({ value, label: t(`scopes.${value}`) }))}
         value={scope}
         onChange={setScope}
       />
-      <StaleDataBanner query={query} />
+      <StaleDataBanner
+        query={{
+          ...query,
+          dataUpdatedAt: ranking?.updatedAt ? Date.parse(ranking.updatedAt) : query.dataUpdatedAt,
+        }}
+      />
       {ranking && <RankingBanners ranking={ranking} period={period} />}
+      {!isPinned && ownBar}
     </View>
   );
 
@@ -59,7 +82,8 @@ export function RankingScreen() {
         data={rows}
         // Rows have no ID, and neither ranks nor nicknames are unique.
         keyExtractor={(_, index) => String(index)}
-        contentContainerStyle={contentStyle}
+        style={listStyles.frame}
+        contentContainerStyle={listStyles.content}
         refreshControl={refreshControl}
         ListHeaderComponent={header}
         ListEmptyComponent={
@@ -76,14 +100,9 @@ export function RankingScreen() {
           </CardSlice>
         )}
       />
-      {ranking?.own && (
-        <View
-          pointerEvents="none"
-          className="absolute inset-x-5 pt-2.5"
-          style={{ bottom: tabBarClearance }}
-          onLayout={event => setOwnBarHeight(event.nativeEvent.layout.height)}
-        >
-          <OwnRankBar row={ranking.own} participantCount={ranking.participantCount} />
+      {isPinned && (
+        <View className="absolute inset-x-3" style={{ bottom: tabBarClearance }}>
+          {ownBar}
         </View>
       )}
     </TabFrame>

@@ -26,6 +26,7 @@
   vertical-align: bottom;
 }
 .report-table tbody th {
+  min-width: 7rem;
   font-weight: inherit;
 }
 .report-table p {

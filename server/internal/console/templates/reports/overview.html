@@ -50,14 +50,14 @@
 <section class="card">
   <h2>{{t "overview.oldestExchanges"}}</h2>
   <div class="table-scroll">
-    <table>
+    <table class="nowrap">
       <tbody>
         {{range .}}
         <tr>
           <th scope="row">{{.Nickname}}</th>
-          <td class="nowrap">{{participantNumber .ParticipantNumber}}</td>
+          <td>{{participantNumber .ParticipantNumber}}</td>
           <td>{{localize .RewardOption.Name}} × {{.Exchange.Units}}</td>
-          <td class="nowrap">{{dateTime .Exchange.CreatedAt}}</td>
+          <td>{{dateTime .Exchange.CreatedAt}}</td>
           <td class="cell-actions">
             <span class="badge warning">{{t "exchanges.status.requested"}}</span>
             <a class="button small" href="/console/exchanges/{{.Exchange.ID}}">{{t "exchanges.review"}}</a>
@@ -70,7 +70,7 @@
 </section>
 {{end}}
 
-<section class="card">
+<section class="card stack">
   <div class="row spread">
     <h2>{{t "overview.points"}}</h2>
     <a class="button small no-print" href="/console/reports?period={{.Period}}">{{t "overview.openReport"}}</a>

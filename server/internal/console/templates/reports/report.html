@@ -6,11 +6,12 @@
 {{if .Data.RefreshedAt}}
 <div class="columns even">
   <div class="stack">
-    {{range .Data.GroupTables}}{{template "reportTable" .}}{{end}}
+    {{range .Data.Tables.Groups}}{{template "reportTable" .}}{{end}}
     <div class="alert">{{icon "info"}}<p>{{t "reports.groupsNote"}}</p></div>
   </div>
-  <div class="stack">{{range .Data.AccountTables}}{{template "reportTable" .}}{{end}}</div>
+  <div class="stack">{{template "reportTable" .Data.Tables.Points}}{{template "reportTable" .Data.Tables.Exchanges}}</div>
 </div>
+{{template "reportTable" .Data.Tables.Codes}}
 {{else}}
 <div class="card">{{template "empty" empty "chart-column" (t "reports.emptyTitle") (t "reports.emptyAdvice")}}</div>
 {{end}}
