@@ -7,8 +7,6 @@ import { ProductionServer } from './support/productionServer';
 import { desktopViewport, StaffConsole } from './support/staffConsole';
 
 const test = base.extend<{ production: ProductionServer }>({
-  // Playwright reads a fixture's dependencies from this pattern, so it cannot be omitted.
-  // eslint-disable-next-line no-empty-pattern
   production: async ({}, provide) => {
     const production = await new ProductionServer().install();
     await provide(production);

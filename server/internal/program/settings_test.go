@@ -67,15 +67,15 @@ func TestPhoneNumberTypedInFullWidthIsStoredDialable(t *testing.T) {
 
 func TestInvalidDetailsNameTheirField(t *testing.T) {
 	f := newFixture(t)
-	name := localized.Text{JA: "若葉市"}
+	name, phone := localized.Text{JA: "若葉市"}, "000-555-0100"
 
 	for _, testCase := range []struct {
 		details program.Details
 		field   string
 		code    problem.FieldCode
 	}{
-		{program.Details{}, "name", problem.Required},
-		{program.Details{Name: localized.Text{JA: strings.Repeat("市", 41)}}, "name", problem.TooLong},
+		{program.Details{ContactPhone: phone}, "name", problem.Required},
+		{program.Details{Name: localized.Text{JA: strings.Repeat("市", 41)}, ContactPhone: phone}, "name", problem.TooLong},
 		{program.Details{Name: name}, "contactPhone", problem.Required},
 		{program.Details{Name: name, ContactPhone: "000-555-0100 ext. 2"}, "contactPhone", problem.Invalid},
 		{program.Details{Name: name, ContactEmail: "health"}, "contactEmail", problem.Invalid},
