@@ -1,3 +1,6 @@
+import { test } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
+
 import type { PreviewApp } from './previewApp';
 import type { StaffConsole } from './staffConsole';
 
@@ -15,10 +18,11 @@ export async function confirmExchange(app: PreviewApp): Promise<void> {
 }
 
 export async function previewGiftCodeFile(staff: StaffConsole, content: string): Promise<void> {
+  // A file on disk, unlike a buffer, is sent again when the page reloads.
+  const path = test.info().outputPath('codes.csv');
+  await writeFile(path, content);
   await staff.goto('/gift-codes/import');
   await staff.page.getByLabel('Batch name').fill('January order');
-  await staff.page
-    .getByLabel('CSV file')
-    .setInputFiles({ name: 'codes.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await staff.page.getByLabel('CSV file').setInputFiles(path);
   await staff.press('Preview');
 }

@@ -60,9 +60,9 @@ export function useExchangeMutations() {
 
   function invalidateQueries() {
     const { points, exchanges, rewardOptions } = queryRoots;
-    [points, exchanges, rewardOptions].forEach(
-      queryKey => void queryClient.invalidateQueries({ queryKey }),
-    );
+    for (const queryKey of [points, exchanges, rewardOptions]) {
+      void queryClient.invalidateQueries({ queryKey });
+    }
   }
 
   const replay = useMutation({

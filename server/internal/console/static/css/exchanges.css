@@ -28,6 +28,9 @@
     display: block;
     font-weight: 400;
   }
+  .cell-name {
+    min-width: 9rem;
+  }
   .stock-note {
     display: block;
     text-align: right;

@@ -47,8 +47,8 @@
           {{if $.Data.CanSelect}}
           <td>{{if not .SuspendedAt}}<input type="checkbox" name="ids" value="{{.Exchange.ID}}" data-select-row aria-label="{{.Nickname}}"{{if $.Data.IsSelected .Exchange.ID}} checked{{end}}>{{end}}</td>
           {{end}}
-          <th scope="row">{{if .Nickname}}{{.Nickname}}<small class="muted">{{participantNumber .ParticipantNumber}}</small>{{else}}<span class="muted">{{t "exchanges.deletedAccount"}}</span>{{end}}</th>
-          <td>{{template "exchangeReward" .}}</td>
+          <th scope="row" class="cell-name">{{if .Nickname}}{{.Nickname}}<small class="muted">{{participantNumber .ParticipantNumber}}</small>{{else}}<span class="muted">{{t "exchanges.deletedAccount"}}</span>{{end}}</th>
+          <td class="cell-name">{{template "exchangeReward" .}}</td>
           <td class="numeric">{{number .Exchange.Points}}</td>
           <td class="nowrap">{{dateTime .Exchange.CreatedAt}}</td>
           <td>{{template "exchangeStatus" .Exchange.Status}}{{if .SuspendedAt}} <span class="badge danger">{{t "participants.suspended"}}</span>{{end}}</td>

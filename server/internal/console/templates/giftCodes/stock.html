@@ -31,7 +31,7 @@
       <tbody>
         {{range .Data.Page.Rows}}
         <tr>
-          <th scope="row">{{.GiftCodeBatch.Name}}<small class="muted">{{localize .OptionName}}</small></th>
+          <th scope="row" class="cell-name">{{.GiftCodeBatch.Name}}<small class="muted">{{localize .OptionName}}</small></th>
           <td class="nowrap">{{dateTime .GiftCodeBatch.CreatedAt}}</td>
           <td class="numeric">{{number .GiftCodeBatch.CodeCount}}</td>
           <td class="numeric">{{number .AvailableCount}}</td>
