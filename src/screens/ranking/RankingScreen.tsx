@@ -78,28 +78,29 @@ export function RankingScreen() {
 
   return (
     <TabFrame title={t('common:tabs.Ranking')}>
-      <FlatList
-        data={rows}
-        // Rows have no ID, and neither ranks nor nicknames are unique.
-        keyExtractor={(_, index) => String(index)}
-        style={listStyles.frame}
-        contentContainerStyle={listStyles.content}
-        refreshControl={refreshControl}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          ranking ? (
-            <EmptyRanking ranking={ranking} />
-          ) : (
-            <QueryFallback query={query} skeleton={<SkeletonRows rowCount={7} />} />
-          )
-        }
-        renderItem={({ item: row, index }) => (
-          <CardSlice isFirst={index === 0} isLast={index === rows.length - 1}>
-            {index === 0 && ranking && <ListHeading ranking={ranking} scope={scope} />}
-            <RankRow row={row} />
-          </CardSlice>
-        )}
-      />
+      <View className="flex-1" style={listStyles.frame}>
+        <FlatList
+          data={rows}
+          // Rows have no ID, and neither ranks nor nicknames are unique.
+          keyExtractor={(_, index) => String(index)}
+          contentContainerStyle={listStyles.content}
+          refreshControl={refreshControl}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            ranking ? (
+              <EmptyRanking ranking={ranking} />
+            ) : (
+              <QueryFallback query={query} skeleton={<SkeletonRows rowCount={7} />} />
+            )
+          }
+          renderItem={({ item: row, index }) => (
+            <CardSlice isFirst={index === 0} isLast={index === rows.length - 1}>
+              {index === 0 && ranking && <ListHeading ranking={ranking} scope={scope} />}
+              <RankRow row={row} />
+            </CardSlice>
+          )}
+        />
+      </View>
       {isPinned && (
         <View className="absolute inset-x-3" style={{ bottom: tabBarClearance }}>
           {ownBar}
