@@ -37,7 +37,7 @@ func setUpDeletion(t *testing.T) *populatedFixture {
 	f.AppendEntry(profile.ID, ledger.Entry{Kind: ledger.KindCorrection, Amount: 1, Note: staffFreeText})
 	require.NoError(t, f.Exchange.Fulfil(ctx, f.manager, f.requestExchange(), []exchange.Code{{Value: "GIFT-0001"}}))
 	require.NoError(t, f.Exchange.Reject(ctx, f.manager, f.requestExchange(), exchange.Rejection{Reason: staffFreeText}))
-	_, err := f.Checkup.Create(ctx, f.manager, checkup.Input{
+	_, err := f.Checkup.Create(ctx, f.manager, "A", checkup.Input{
 		ParticipantNumber: profile.ParticipantNumber, Kind: ledger.KindCheckup, TakenOn: testkit.ParseDate("2027-01-15"),
 	})
 	require.NoError(t, err)
