@@ -67,7 +67,9 @@ export function useIssueRecoveryCodeMutation() {
   const { api, queryClient } = useAccount();
   return useMutation({
     mutationFn: () => issueRecoveryCode(api),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: accountKeys.summary }),
+    onSuccess() {
+ void queryClient.invalidateQueries({ queryKey: accountKeys.summary });
+},
   });
 }
 

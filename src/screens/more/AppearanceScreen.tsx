@@ -51,7 +51,7 @@ export function AppearanceScreen() {
               leading: <ColorSwatch themeColor={value} />,
             }))}
             value={themeColor}
-            onChange={value => void preferences.update({ themeColor: value })}
+            onChange={value => preferences.update({ themeColor: value })}
           />
         </Field>
       </Card>
@@ -61,7 +61,7 @@ export function AppearanceScreen() {
             label={t('appearance.mode')}
             choices={modes.map(mode => ({ ...mode, label: t(`appearance.modes.${mode.value}`) }))}
             value={colorMode}
-            onChange={value => void preferences.update({ colorMode: value })}
+            onChange={value => preferences.update({ colorMode: value })}
           />
         </Field>
       </Card>

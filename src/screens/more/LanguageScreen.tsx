@@ -19,7 +19,7 @@ export function LanguageScreen() {
           label={t('language.title')}
           choices={languages.map(value => ({ value, label: t(`language.choices.${value}`) }))}
           value={useStore(preferences).language}
-          onChange={language => void preferences.update({ language })}
+          onChange={language => preferences.update({ language })}
         />
         <AppText variant="caption" tone="textMuted">
           {t('language.note')}
