@@ -68,8 +68,8 @@ export function useIssueRecoveryCodeMutation() {
   return useMutation({
     mutationFn: () => issueRecoveryCode(api),
     onSuccess() {
- void queryClient.invalidateQueries({ queryKey: accountKeys.summary });
-},
+      void queryClient.invalidateQueries({ queryKey: accountKeys.summary });
+    },
   });
 }
 

@@ -51,7 +51,11 @@ export function createServices(device: Device) {
 
   connectQueryManagers(device);
   preferences.subscribe(applyLanguage);
-  device.isOnline.subscribe(isOnline => isOnline && void start().then(transfer.resume));
+  device.isOnline.subscribe(isOnline => {
+    if (isOnline) {
+      void start().then(transfer.resume);
+    }
+  });
   device.isForeground.subscribe(isForeground => {
     if (isForeground) {
       applyLanguage();

@@ -43,7 +43,8 @@ export function SelectField({
     <Picker.Item key={choice.value} value={choice.value} label={choice.label} />
   ));
   const pickerProps = {
-    'aria-label': label,
+    // The picker does not forward aria-label to its native view.
+    accessibilityLabel: label,
     selectedValue: value,
     onValueChange: (selected: string) => onChange(selected),
   };

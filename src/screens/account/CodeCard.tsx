@@ -37,7 +37,12 @@ export function CodeCard({ label, code, caption }: CodeCardProps) {
         className="flex-row flex-wrap justify-center gap-y-1 rounded-control bg-primaryContainer px-2 py-4"
       >
         {splitCode(code).map((group, index) => (
-          <AppText key={index} variant="figure" tone="primary" className="min-w-[48%] px-1 text-center">
+          <AppText
+            key={index}
+            variant="figure"
+            tone="primary"
+            className="min-w-[48%] px-1 text-center"
+          >
             {group}
           </AppText>
         ))}
