@@ -47,7 +47,10 @@ func Open(ctx context.Context, databaseURL string, maxConnections int32) (*Datab
 // InTx calls run in a transaction, which commits when run returns nil. run must
 // use only tx: waiting for a second connection can exhaust the pool.
 func (d *Database) InTx(ctx context.Context, run func(tx Tx) error) error {
-	return pgx.BeginFunc(ctx, d.Pool, func(conn pgx.Tx) error {
+	// A read after a row lock must see what the previous holder committed. Under a
+	// database default of repeatable read it would not, and a balance could be spent twice.
+	options := pgx.TxOptions{IsoLevel: pgx.ReadCommitted}
+	return pgx.BeginTxFunc(ctx, d.Pool, options, func(conn pgx.Tx) error {
 		return run(Tx{Queries: db.New(conn), Conn: conn})
 	})
 }
