@@ -15,7 +15,6 @@ import (
 )
 
 type handlers struct {
-	oapi.StrictServerInterface
 	services *services.Services
 }
 
