@@ -58,7 +58,7 @@ test.describe(() => {
       await staff.goto(`/${path}`);
       await captureConsolePage(staff, path.replace('/', '-'));
     }
-    await staff.follow('Manage Yui Kato');
+    await staff.follow('Manage Minato Operator');
     await captureConsolePage(staff, 'staff-member');
     await staff.press('Deactivate');
     await captureConsolePage(staff, 'confirmation');

@@ -15,11 +15,11 @@ import (
 const StaffPassword = "sanpoint-demo"
 
 var staffLogins = []staff.Member{
-	{Email: "operator@aoba.example", Name: "Haruka Sato", Role: audit.Operator, Municipality: "A"},
-	{Email: "manager@aoba.example", Name: "Kenji Mori", Role: audit.Manager, Municipality: "A"},
-	{Email: "operator@minato.example", Name: "Yui Kato", Role: audit.Operator, Municipality: "B"},
-	{Email: "manager@minato.example", Name: "Takumi Ito", Role: audit.Manager, Municipality: "B"},
-	{Email: "admin@sanpoint.example", Name: "Naomi Endo", Role: audit.Admin},
+	{Email: "operator@aoba.example", Name: "Aoba Operator", Role: audit.Operator, Municipality: "A"},
+	{Email: "manager@aoba.example", Name: "Aoba Manager", Role: audit.Manager, Municipality: "A"},
+	{Email: "operator@minato.example", Name: "Minato Operator", Role: audit.Operator, Municipality: "B"},
+	{Email: "manager@minato.example", Name: "Minato Manager", Role: audit.Manager, Municipality: "B"},
+	{Email: "admin@sanpoint.example", Name: "Program Administrator", Role: audit.Admin},
 }
 
 // LoadStaff creates the console's test logins.

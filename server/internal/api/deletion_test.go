@@ -17,7 +17,7 @@ import (
 
 const (
 	distinctNickname = "Zinnia Zephyr"
-	staffFreeText    = "Phoned Mrs Yamada"
+	staffFreeText    = "Phoned the resident at home"
 )
 
 // setUpDeletion returns a resident who has used every feature. They have 1,033
