@@ -43,6 +43,9 @@ func (s *Service) Delete(ctx context.Context, resident db.Profile) error {
 		if err := revokeSession(ctx, tx, locked.Profile, now); err != nil {
 			return err
 		}
+		if err := tx.LockDailyActivity(ctx, resident.ID); err != nil {
+			return fmt.Errorf("lock daily activity: %w", err)
+		}
 		if err := tx.DeleteProfile(ctx, resident.ID); err != nil {
 			return fmt.Errorf("delete profile: %w", err)
 		}

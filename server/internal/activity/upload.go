@@ -8,8 +8,10 @@ import (
 	"time"
 
 	"sanpoint.app/server/internal/calendar"
+	"sanpoint.app/server/internal/postgres"
 	"sanpoint.app/server/internal/postgres/db"
 	"sanpoint.app/server/internal/problem"
+	"sanpoint.app/server/internal/profile"
 )
 
 const (
@@ -65,7 +67,11 @@ func (s *Service) Upload(ctx context.Context, resident db.Profile, days []StepCo
 		params.EarnedPoints = append(params.EarnedPoints, earnedPoints)
 		params.Sources = append(params.Sources, day.Source)
 	}
-	if err := s.database.UpsertDailyActivity(ctx, params); err != nil {
+	err := s.database.UpsertDailyActivity(ctx, params)
+	if postgres.IsForeignKeyViolation(err) {
+		return nil, profile.ErrDeleted
+	}
+	if err != nil {
 		return nil, fmt.Errorf("store %d days: %w", len(params.Dates), err)
 	}
 	return rejected, nil

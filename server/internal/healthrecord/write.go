@@ -10,6 +10,7 @@ import (
 	"sanpoint.app/server/internal/postgres"
 	"sanpoint.app/server/internal/postgres/db"
 	"sanpoint.app/server/internal/problem"
+	"sanpoint.app/server/internal/profile"
 )
 
 // maxRecordsPerDate bounds the size of a List result.
@@ -50,14 +51,11 @@ func (s *Service) Delete(ctx context.Context, profileID, recordID uuid.UUID) err
 // changeRecords calls change under the profile's row lock, then updates the profile's latest weight.
 func (s *Service) changeRecords(ctx context.Context, profileID uuid.UUID, change func(tx postgres.Tx, heightCm float64) error) error {
 	return s.database.InTx(ctx, func(tx postgres.Tx) error {
-		heightCm, err := tx.LockProfileForHealthRecords(ctx, profileID)
-		if postgres.IsNoRows(err) {
-			return problem.New(problem.SessionRevoked, "the account was deleted")
-		}
+		resident, err := profile.Lock(ctx, tx, profileID)
 		if err != nil {
-			return fmt.Errorf("lock profile: %w", err)
+			return err
 		}
-		if err := change(tx, heightCm); err != nil {
+		if err := change(tx, resident.HeightCm); err != nil {
 			return fmt.Errorf("change health record: %w", err)
 		}
 		if err := tx.RefreshLatestWeight(ctx, profileID); err != nil {

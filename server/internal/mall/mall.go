@@ -11,6 +11,7 @@ import (
 	"sanpoint.app/server/internal/postgres"
 	"sanpoint.app/server/internal/postgres/db"
 	"sanpoint.app/server/internal/problem"
+	"sanpoint.app/server/internal/profile"
 )
 
 // Service lists malls for residents and lets staff manage them.
@@ -42,7 +43,11 @@ func (s *Service) Join(ctx context.Context, profileID, mallID uuid.UUID) error {
 	if !mall.Active {
 		return problem.New(problem.NotFound, "the mall is not active")
 	}
-	if err := s.database.JoinMall(ctx, db.JoinMallParams{ProfileID: profileID, MallID: mallID, JoinedAt: s.clock.Now()}); err != nil {
+	err = s.database.JoinMall(ctx, db.JoinMallParams{ProfileID: profileID, MallID: mallID, JoinedAt: s.clock.Now()})
+	if postgres.IsForeignKeyViolation(err) {
+		return profile.ErrDeleted
+	}
+	if err != nil {
 		return fmt.Errorf("join mall: %w", err)
 	}
 	return nil

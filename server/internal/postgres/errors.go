@@ -18,8 +18,17 @@ func IsNoRows(err error) bool {
 
 // IsUniqueViolation reports whether err is a duplicate key error.
 func IsUniqueViolation(err error) bool {
+	return hasCode(err, pgerrcode.UniqueViolation)
+}
+
+// IsForeignKeyViolation reports whether err is a reference to a row that does not exist.
+func IsForeignKeyViolation(err error) bool {
+	return hasCode(err, pgerrcode.ForeignKeyViolation)
+}
+
+func hasCode(err error, code string) bool {
 	pgError, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && pgError.Code == pgerrcode.UniqueViolation
+	return ok && pgError.Code == code
 }
 
 // IsUnavailable reports whether err is a database fault that a retry may not meet again.

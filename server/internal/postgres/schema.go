@@ -2,13 +2,11 @@ package postgres
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"io/fs"
 
 	"github.com/golang-migrate/migrate/v4/source"
 	"github.com/jackc/pgerrcode"
-	"github.com/jackc/pgx/v5/pgconn"
 
 	"sanpoint.app/server/migrations"
 )
@@ -24,7 +22,7 @@ func (d *Database) CheckSchema(ctx context.Context) error {
 	var isDirty bool
 	err = d.Pool.QueryRow(ctx, "SELECT version, dirty FROM schema_migrations").Scan(&version, &isDirty)
 	switch {
-	case err != nil && !IsNoRows(err) && !isUndefinedTable(err):
+	case err != nil && !IsNoRows(err) && !hasCode(err, pgerrcode.UndefinedTable):
 		return fmt.Errorf("read the schema version from DATABASE_URL: %w", err)
 	case isDirty:
 		return fmt.Errorf("migration %d failed or is still running: see docs/operation/deployment.md", version)
@@ -46,9 +44,4 @@ func findLatestVersion() (uint, error) {
 		return 0, err
 	}
 	return latest.Version, nil
-}
-
-func isUndefinedTable(err error) bool {
-	pgError, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && pgError.Code == pgerrcode.UndefinedTable
 }

@@ -8,6 +8,7 @@ import (
 	"sanpoint.app/server/internal/calendar"
 	"sanpoint.app/server/internal/postgres"
 	"sanpoint.app/server/internal/postgres/db"
+	"sanpoint.app/server/internal/problem"
 )
 
 // Service reads and edits profiles.
@@ -44,7 +45,12 @@ func (s *Service) Update(ctx context.Context, resident db.Profile, fields Fields
 		DistrictID: fields.DistrictID,
 		HeightCm:   fields.HeightCm,
 	})
-	if err != nil {
+	switch {
+	case postgres.IsNoRows(err):
+		return db.Profile{}, ErrDeleted
+	case postgres.IsForeignKeyViolation(err):
+		return db.Profile{}, problem.InvalidField("districtId", problem.Invalid, "municipality changed during the request")
+	case err != nil:
 		return db.Profile{}, fmt.Errorf("update profile: %w", err)
 	}
 	return updated, nil

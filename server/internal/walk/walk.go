@@ -12,6 +12,7 @@ import (
 	"sanpoint.app/server/internal/postgres"
 	"sanpoint.app/server/internal/postgres/db"
 	"sanpoint.app/server/internal/problem"
+	"sanpoint.app/server/internal/profile"
 	"sanpoint.app/server/internal/ratelimit"
 )
 
@@ -60,7 +61,7 @@ func (s *Service) write(ctx context.Context, profileID uuid.UUID, run func(postg
 		return err
 	}
 	err := s.database.InTx(ctx, func(tx postgres.Tx) error {
-		if _, err := tx.LockProfile(ctx, profileID); err != nil {
+		if _, err := profile.Lock(ctx, tx, profileID); err != nil {
 			return err
 		}
 		return run(tx)

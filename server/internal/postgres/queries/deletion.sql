@@ -22,3 +22,8 @@ UPDATE point_entries SET note = '' WHERE profile_id = @profile_id::uuid AND note
 
 -- name: ClearRejectionReasons :exec
 UPDATE exchanges SET rejection_reason = NULL WHERE profile_id = @profile_id::uuid AND rejection_reason IS NOT NULL;
+
+-- name: LockDailyActivity :exec
+-- An upload locks days in date order, and then the profile for its foreign key. Taking
+-- the days in that order before the profile is deleted keeps the two from deadlocking.
+SELECT FROM daily_activity WHERE profile_id = $1 ORDER BY date FOR UPDATE;

@@ -9,9 +9,6 @@ WHERE profile_id = $1
 ORDER BY date DESC, sequence_number DESC
 LIMIT 1;
 
--- name: LockProfileForHealthRecords :one
-SELECT height_cm FROM profiles WHERE id = $1 FOR NO KEY UPDATE;
-
 -- name: GetHealthRecordWriteState :one
 SELECT
     (EXISTS (SELECT FROM health_record_tombstones AS tombstone WHERE tombstone.profile_id = @profile_id AND tombstone.id = @id)
