@@ -17,7 +17,7 @@ export function OwnRankBar({
       accessible
       role="group"
       aria-label={t('ownBarLabel', { rank, participantCount, count: steps })}
-      className="min-h-16 flex-row flex-wrap items-center gap-x-3 rounded-card bg-primary px-5 py-2"
+      className="min-h-16 flex-row flex-wrap content-center items-center gap-x-3 rounded-card bg-primary px-5 py-2"
     >
       <AppText tone="onPrimary" variant="title">
         {t('rank', { rank })}
