@@ -4,6 +4,8 @@ CREATE TABLE notices (
     municipality text REFERENCES municipalities,
     title        text NOT NULL,
     body         text NOT NULL,
+    -- Stored, so that the list that every app open reads touches no body.
+    excerpt      text NOT NULL,
     image_id     uuid REFERENCES images,
     status       text NOT NULL CHECK (status IN ('draft', 'scheduled', 'published', 'withdrawn')),
     -- While the notice is scheduled, the time at which it is due.

@@ -35,11 +35,11 @@ func (h *handlers) GetNotice(ctx context.Context, request oapi.GetNoticeRequestO
 	if err != nil {
 		return nil, err
 	}
-	summary := toNoticeSummary(published)
+	stored := published.Notice
 	return oapi.GetNotice200JSONResponse{
-		ID: summary.ID, Title: summary.Title, Excerpt: summary.Excerpt, PublishedAt: summary.PublishedAt, Read: summary.Read,
-		Body:    mapSlice(notice.SplitBody(published.Notice.Body), toNoticeSegment),
-		ImageID: published.Notice.ImageID,
+		ID: stored.ID, Title: stored.Title, Excerpt: stored.Excerpt, PublishedAt: *stored.PublishedAt, Read: published.IsRead,
+		Body:    mapSlice(notice.SplitBody(stored.Body), toNoticeSegment),
+		ImageID: stored.ImageID,
 	}, nil
 }
 
@@ -52,13 +52,9 @@ func (h *handlers) UpdatePushToken(ctx context.Context, request oapi.UpdatePushT
 	return oapi.UpdatePushToken204Response{}, err
 }
 
-func toNoticeSummary(published notice.Published) oapi.NoticeSummary {
+func toNoticeSummary(summary notice.Summary) oapi.NoticeSummary {
 	return oapi.NoticeSummary{
-		ID:          published.Notice.ID,
-		Title:       published.Notice.Title,
-		Excerpt:     notice.FormatExcerpt(published.Notice.Body),
-		PublishedAt: *published.Notice.PublishedAt,
-		Read:        published.IsRead,
+		ID: summary.ID, Title: summary.Title, Excerpt: summary.Excerpt, PublishedAt: *summary.PublishedAt, Read: summary.IsRead,
 	}
 }
 

@@ -35,7 +35,7 @@ func (s *Service) applyChange(ctx context.Context, actor audit.Actor, id uuid.UU
 			return err
 		}
 		err = tx.UpdateNotice(ctx, db.UpdateNoticeParams{
-			ID: id, Municipality: notice.Municipality, Title: notice.Title, Body: notice.Body, ImageID: notice.ImageID,
+			ID: id, Municipality: notice.Municipality, Title: notice.Title, Body: notice.Body, Excerpt: FormatExcerpt(notice.Body), ImageID: notice.ImageID,
 			Status: notice.Status, PublishedAt: notice.PublishedAt, UpdatedAt: notice.UpdatedAt,
 		})
 		if err != nil {

@@ -21,7 +21,8 @@ func (s *Service) CreateDraft(ctx context.Context, actor audit.Actor, content Co
 	id, now := postgres.NewID(), s.clock.Now()
 	return id, s.database.InTx(ctx, func(tx postgres.Tx) error {
 		err := tx.CreateNotice(ctx, db.CreateNoticeParams{
-			ID: id, Municipality: content.getMunicipalityColumn(), Title: content.Title, Body: content.Body, ImageID: content.ImageID, Now: now,
+			ID: id, Municipality: content.getMunicipalityColumn(), Title: content.Title, Body: content.Body,
+			Excerpt: FormatExcerpt(content.Body), ImageID: content.ImageID, Now: now,
 		})
 		if err != nil {
 			return fmt.Errorf("create notice: %w", err)

@@ -22,11 +22,14 @@ const (
 )
 
 // Published is a notice as one resident sees it.
-type Published = db.ListPublishedNoticesRow
+type Published = db.GetPublishedNoticeRow
+
+// Summary is a notice in a resident's list.
+type Summary = db.ListPublishedNoticesRow
 
 // Page is a part of a resident's notices, newest first.
 type Page struct {
-	Notices     []Published
+	Notices     []Summary
 	UnreadCount int
 	// NextAfterID is nil on the last page.
 	NextAfterID *uuid.UUID
@@ -36,7 +39,7 @@ type Page struct {
 func (s *Service) ListPublished(ctx context.Context, resident db.Profile, afterID *uuid.UUID) (Page, error) {
 	unreadSince := s.clock.Now().Add(-unreadPeriod)
 	notices, err := s.database.ListPublishedNotices(ctx, db.ListPublishedNoticesParams{
-		ProfileID: resident.ID, Municipality: resident.Municipality, UnreadSince: unreadSince, AfterID: afterID, RowLimit: PageSize + 1,
+		ProfileID: resident.ID, Municipality: resident.Municipality, UnreadSince: unreadSince, AfterID: afterID,
 	})
 	if err != nil {
 		return Page{}, fmt.Errorf("list published notices: %w", err)
@@ -50,7 +53,7 @@ func (s *Service) ListPublished(ctx context.Context, resident db.Profile, afterI
 	if len(notices) <= PageSize {
 		return Page{Notices: notices, UnreadCount: unreadCount}, nil
 	}
-	return Page{Notices: notices[:PageSize], UnreadCount: unreadCount, NextAfterID: &notices[PageSize-1].Notice.ID}, nil
+	return Page{Notices: notices[:PageSize], UnreadCount: unreadCount, NextAfterID: &notices[PageSize-1].ID}, nil
 }
 
 // GetPublished returns one of the resident's notices.
@@ -64,7 +67,7 @@ func (s *Service) GetPublished(ctx context.Context, resident db.Profile, id uuid
 	if err != nil {
 		return Published{}, fmt.Errorf("get published notice: %w", err)
 	}
-	return Published(row), nil
+	return row, nil
 }
 
 // MarkRead records the resident's first reading of a notice. It ignores a notice

@@ -57,7 +57,8 @@ export function planWrite(write: OutboxWrite): WritePlan {
     case 'uploadActivity':
       return {
         recordKey: 'activity',
-        staleQueries: [queryRoots.activity],
+        // Screens merge the phone's own counts, so the upload changes nothing that they show.
+        staleQueries: [],
         send: api => uploadActivity(api, write.days),
       };
     case 'markNoticeRead':

@@ -13,7 +13,10 @@ import type { ProgramClock } from '../programClock';
 import { createNoticeListQuery, updateOfflineNotices } from '../query/noticeQueries';
 import { createAnnouncer } from './announcer';
 import { createExpiryReminders } from './expiryReminders';
+import { createRefetchGate } from './refetchGate';
 import { staleQueriesByMessage } from './staleQueries';
+
+const sentTokenKey = 'sent-push-token';
 
 interface PushOptions {
   api: ApiClient;
@@ -28,18 +31,19 @@ interface PushOptions {
 
 /** Turns one account's live messages into refetches and notifications. */
 export function createPush({ sessionToken, device, ...options }: PushOptions) {
-  const { api, queryClient } = options;
+  const { api, queryClient, storage } = options;
   const { notifier } = device;
   const gateway = device.createPushGateway(device, sessionToken);
   const announcer = createAnnouncer({ ...options, notifier });
   const expiryReminders = createExpiryReminders({ ...options, notifier });
   const refetchTimers = new Set<ReturnType<typeof setTimeout>>();
-  let isTokenSent = false;
+  const refetchGate = createRefetchGate(queryClient, device.isForeground);
 
   async function sendPushToken() {
-    if (!isTokenSent) {
-      await updatePushToken(api, { token: await gateway.register(), platform: device.platform });
-      isTokenSent = true;
+    const token = await gateway.register();
+    if (token !== (await storage.getItem(sentTokenKey))) {
+      await updatePushToken(api, { token, platform: device.platform });
+      await storage.setItem(sentTokenKey, token);
     }
   }
 
@@ -72,6 +76,7 @@ export function createPush({ sessionToken, device, ...options }: PushOptions) {
       void queryClient.invalidateQueries({ queryKey });
     }
     if (type === 'ready') {
+      refetchGate.open();
       await catchUp();
     } else if (type === 'notice_published') {
       await catchUpNotices();
@@ -99,12 +104,17 @@ export function createPush({ sessionToken, device, ...options }: PushOptions) {
     onOpen: gateway.onOpen,
     /** The returned function also removes the account's notifications from the phone. */
     start(): () => void {
-      const subscriptions = [gateway.onMessage(handleMessage), expiryReminders.start()];
+      const subscriptions = [
+        refetchGate.start(),
+        gateway.onMessage(handleMessage),
+        expiryReminders.start(),
+      ];
       return () => {
         subscriptions.forEach(unsubscribe => unsubscribe());
         refetchTimers.forEach(clearTimeout);
         announcer.stop();
-        void Promise.allSettled([notifier.cancelAll()]);
+        // The server forgets the push token when it revokes the session.
+        void Promise.allSettled([notifier.cancelAll(), storage.removeItem(sentTokenKey)]);
       };
     },
   };

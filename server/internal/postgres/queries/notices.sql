@@ -1,13 +1,13 @@
 -- name: CreateNotice :exec
-INSERT INTO notices (id, municipality, title, body, image_id, status, updated_at)
-VALUES (@id, @municipality, @title, @body, @image_id, 'draft', @now);
+INSERT INTO notices (id, municipality, title, body, excerpt, image_id, status, updated_at)
+VALUES (@id, @municipality, @title, @body, @excerpt, @image_id, 'draft', @now);
 
 -- name: LockNotice :one
 SELECT * FROM notices WHERE id = $1 FOR NO KEY UPDATE;
 
 -- name: UpdateNotice :exec
 UPDATE notices
-SET municipality = @municipality, title = @title, body = @body, image_id = @image_id,
+SET municipality = @municipality, title = @title, body = @body, excerpt = @excerpt, image_id = @image_id,
     status = @status, published_at = @published_at, updated_at = @updated_at
 WHERE id = @id;
 
@@ -30,8 +30,9 @@ WHERE (@municipality::text IN ('', municipality) OR (municipality IS NULL AND (s
 ORDER BY published_at DESC NULLS FIRST, id DESC
 LIMIT @row_limit::integer OFFSET @row_offset::integer;
 
+-- The LIMIT is notice.PageSize + 1. As a parameter it would make PostgreSQL plan every execution.
 -- name: ListPublishedNotices :many
-SELECT sqlc.embed(notices),
+SELECT id, title, excerpt, published_at,
     (notices.published_at < @unread_since::timestamptz
         OR EXISTS (SELECT FROM notice_reads WHERE profile_id = @profile_id AND notice_id = notices.id))::boolean AS is_read
 FROM notices
@@ -39,7 +40,7 @@ WHERE notices.status = 'published' AND coalesce(notices.municipality = @municipa
     AND (sqlc.narg(after_id)::uuid IS NULL
         OR (notices.published_at, notices.id) < (SELECT last.published_at, last.id FROM notices AS last WHERE last.id = sqlc.narg(after_id)))
 ORDER BY notices.published_at DESC, notices.id DESC
-LIMIT @row_limit::integer;
+LIMIT 21;
 
 -- name: GetPublishedNotice :one
 SELECT sqlc.embed(notices),
