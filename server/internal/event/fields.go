@@ -15,6 +15,8 @@ const (
 	maxTitleLength       = 100
 	maxVenueLength       = 100
 	maxDescriptionLength = 2000
+	// maxPeriodDays catches a mistyped year, which would keep check-in open.
+	maxPeriodDays = 366
 )
 
 // EndNotAfterStart is the field code for an empty or reversed period.
@@ -48,6 +50,8 @@ func (f Fields) Validate() error {
 		invalid.Add("endsAt", problem.Required, "endsAt is required")
 	} else if !f.EndsAt.After(f.StartsAt) {
 		invalid.Add("endsAt", EndNotAfterStart, "endsAt must be after startsAt")
+	} else if !f.StartsAt.IsZero() && f.EndsAt.After(f.StartsAt.AddDate(0, 0, maxPeriodDays)) {
+		invalid.Add("endsAt", problem.TooLong, "endsAt must be at most %d days after startsAt", maxPeriodDays)
 	}
 	if f.Points < 1 || f.Points > MaxPoints {
 		invalid.Add("points", problem.OutOfRange, "points must be 1 to %d", MaxPoints)

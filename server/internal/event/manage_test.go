@@ -32,6 +32,14 @@ func TestInvalidFieldIsNamed(t *testing.T) {
 	}
 }
 
+func TestMistypedYearIsRefused(t *testing.T) {
+	s := newScenario(t, event.ModePoster)
+	fields := s.NewEventFields()
+	fields.StartsAt = fields.StartsAt.AddDate(-2000, 0, 0)
+	_, err := s.Event.Create(t.Context(), s.operator, "A", fields)
+	assert.Equal(t, problem.TooLong, testkit.RequireFieldError(t, err).Code)
+}
+
 func TestStaffOfOtherMunicipalityAreRefused(t *testing.T) {
 	s := newScenario(t, event.ModePoster)
 	s.operator = s.CreateActor(audit.Manager, "B")
