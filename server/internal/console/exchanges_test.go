@@ -125,6 +125,15 @@ func TestTypedFormWithoutCodesTakesNoStock(t *testing.T) {
 	assert.Zero(t, fixture.QueryInt("SELECT count(exchange_id) FROM gift_codes"))
 }
 
+func TestReviewSaysThatTheParticipantHasMoved(t *testing.T) {
+	fixture, browser, exchangeID := setUpExchangeQueue(t)
+	fulfilWithTypedCode(t, fixture, exchangeID)
+	fixture.Exec("UPDATE profiles SET municipality = 'B', district_id = 'b-harbor'")
+	text := browser.get("/console/exchanges/" + exchangeID.String()).getText("main")
+	assert.Contains(t, text, "moved to the other municipality")
+	assert.NotContains(t, text, "Account and uploads")
+}
+
 func TestReviewWarnsAboutExpiredRefund(t *testing.T) {
 	fixture, _, exchangeID := setUpExchangeQueue(t)
 	fixture.SetTime("2027-04-01T09:00:00+09:00")

@@ -42,6 +42,11 @@ func ParseDate(cell string) (time.Time, bool) {
 	return time.Time{}, false
 }
 
+// IsConvertedNumber reports whether a spreadsheet has rewritten cell as a number, such as 1.23E+15.
+func IsConvertedNumber(cell string) bool {
+	return convertedNumberPattern.MatchString(cell)
+}
+
 // CleanCell folds full-width forms, and removes invisible characters and surrounding spaces.
 func CleanCell(cell string) string {
 	return strings.TrimSpace(strings.Map(func(character rune) rune {

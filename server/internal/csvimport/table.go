@@ -97,7 +97,7 @@ func (t table) toRow(cells []string) (row Row, faults Errors) {
 		switch value := row.Cells[column.Name]; {
 		case value == "" && !column.Optional:
 			faults.Add(row, column.Name, EmptyCell)
-		case convertedNumberPattern.MatchString(value):
+		case IsConvertedNumber(value):
 			faults.Add(row, column.Name, ConvertedNumber)
 		}
 	}

@@ -22,6 +22,7 @@ type staffAction struct {
 	actor    audit.Actor
 	now      time.Time
 	exchange db.Exchange
+	option   db.RewardOption
 	account  ledger.Account
 }
 
@@ -38,7 +39,7 @@ func (s *Service) runStaffActions(ctx context.Context, actor audit.Actor, exchan
 			if found.Exchange.ProfileID == nil {
 				return ErrAlreadyResolved
 			}
-			actions[index] = staffAction{tx: tx, actor: actor, now: now, exchange: found.Exchange}
+			actions[index] = staffAction{tx: tx, actor: actor, now: now, exchange: found.Exchange, option: found.RewardOption}
 		}
 		// All profiles are locked first and in ID order, as ledger.Lock requires.
 		slices.SortStableFunc(actions, func(a, b staffAction) int { return bytes.Compare(a.exchange.ProfileID[:], b.exchange.ProfileID[:]) })
@@ -82,15 +83,15 @@ func (a staffAction) resolve(ctx context.Context, status string, rejectionReason
 
 // publish writes the audit entry and tells the resident's phone.
 func (a staffAction) publish(ctx context.Context, auditAction string, messageType notify.Type) error {
-	if err := recordAudit(ctx, a.tx, a.actor, a.now, auditAction, a.exchange); err != nil {
+	if err := audit.Record(ctx, a.tx, a.actor, a.now, newAuditEntry(auditAction, a.exchange, a.option)); err != nil {
 		return err
 	}
 	return notify.Publish(ctx, a.tx, notify.Message{Type: messageType, ProfileID: a.account.Profile.ID, ID: a.exchange.ID})
 }
 
-func recordAudit(ctx context.Context, tx postgres.Tx, actor audit.Actor, now time.Time, action string, exchange db.Exchange) error {
-	return audit.Record(ctx, tx, actor, now, audit.Entry{
+func newAuditEntry(action string, exchange db.Exchange, option db.RewardOption) audit.Entry {
+	return audit.Entry{
 		Action: action, Municipality: exchange.Municipality, TargetID: exchange.ID.String(), ProfileID: exchange.ProfileID,
-		Detail: fmt.Sprintf("%s × %d", exchange.OptionID, exchange.Units),
-	})
+		Detail: fmt.Sprintf("%s × %d", option.Name.In("ja"), exchange.Units),
+	}
 }

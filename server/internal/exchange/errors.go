@@ -20,6 +20,7 @@ var (
 // The field codes of a typed gift code.
 const (
 	CodeInvalid    problem.FieldCode = "gift_code_invalid"
+	CodeConverted  problem.FieldCode = "gift_code_converted"
 	CodeKnown      problem.FieldCode = "gift_code_known"
 	CodeCountWrong problem.FieldCode = "gift_code_count"
 	ExpiryTooSoon  problem.FieldCode = "gift_code_expiry"

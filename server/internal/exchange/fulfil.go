@@ -34,7 +34,7 @@ func (s *Service) FulfilAll(ctx context.Context, actor audit.Actor, typedCodesBy
 	})
 }
 
-// ReplaceCode withdraws a faulty code and issues another in its place, as Fulfil does.
+// ReplaceCode withdraws a faulty code and issues a replacement, as Fulfil does.
 func (s *Service) ReplaceCode(ctx context.Context, actor audit.Actor, exchangeID, codeID uuid.UUID, typedCodes []Code) error {
 	return s.runStaffActions(ctx, actor, []uuid.UUID{exchangeID}, func(action staffAction) error {
 		rowCount, err := action.tx.WithdrawIssuedCode(ctx, db.WithdrawIssuedCodeParams{ID: codeID, ExchangeID: exchangeID, Now: action.now})
@@ -89,6 +89,8 @@ func (s *Service) issueTypedCode(ctx context.Context, action staffAction, code C
 	switch {
 	case value == "":
 		return problem.InvalidField(field, problem.Required, "%s must not be empty", field)
+	case csvimport.IsConvertedNumber(value):
+		return problem.InvalidField(field, CodeConverted, "%s must not be a number that a spreadsheet has rewritten", field)
 	case !isValidCode(value):
 		return problem.InvalidField(field, CodeInvalid, "%s must be at most %d ASCII letters, digits and URL characters", field, MaxCodeLength)
 	case code.expiresBefore(minExpiresOn):

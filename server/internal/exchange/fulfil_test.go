@@ -118,3 +118,8 @@ func TestBulkFulfilmentIsAllOrNothing(t *testing.T) {
 	assert.ErrorIs(t, err, exchange.ErrOutOfStock)
 	assert.Equal(t, 2, f.getStock().WaitingUnits)
 }
+
+func TestTypedCodeThatASpreadsheetRewroteIsRefused(t *testing.T) {
+	f := setUp(t, 500)
+	assert.Equal(t, exchange.CodeConverted, requireFieldCode(t, f.fulfil(f.createExchange(1), "1.23457E+15")))
+}

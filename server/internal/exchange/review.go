@@ -31,7 +31,9 @@ type Review struct {
 
 // ResidentReview covers the exchange's fiscal year, except for Transfers.
 type ResidentReview struct {
-	Profile        db.Profile
+	Profile db.Profile
+	// IsRestricted is set when the resident has moved out of the actor's municipality. The fields below are then empty.
+	IsRestricted   bool
 	AccountAgeDays int
 	PointsByKind   []db.SumPointsByKindRow
 	Uploads        db.SummarizeUploadsRow
@@ -50,15 +52,18 @@ func (s *Service) GetReview(ctx context.Context, actor audit.Actor, exchangeID u
 		IsRefundExpired: found.Exchange.FiscalYear < calendar.FiscalYear(s.clock.Now()),
 	}
 	if profileID := found.Exchange.ProfileID; profileID != nil {
-		review.Resident, err = s.reviewResident(ctx, *profileID, found.Exchange)
+		review.Resident, err = s.reviewResident(ctx, actor, *profileID, found.Exchange)
 	}
 	return review, err
 }
 
-func (s *Service) reviewResident(ctx context.Context, profileID uuid.UUID, exchange db.Exchange) (*ResidentReview, error) {
+func (s *Service) reviewResident(ctx context.Context, actor audit.Actor, profileID uuid.UUID, exchange db.Exchange) (*ResidentReview, error) {
 	profile, err := s.database.GetProfile(ctx, profileID)
 	if err != nil {
 		return nil, fmt.Errorf("get profile: %w", err)
+	}
+	if isRestricted := actor.Authorize(profile.Municipality) != nil; isRestricted {
+		return &ResidentReview{Profile: profile, IsRestricted: true}, nil
 	}
 	review := &ResidentReview{Profile: profile, AccountAgeDays: int(exchange.CreatedAt.Sub(profile.CreatedAt).Hours() / 24)}
 	review.PointsByKind, err = s.database.SumPointsByKind(ctx, db.SumPointsByKindParams{ProfileID: profileID, FiscalYear: exchange.FiscalYear})
@@ -89,7 +94,7 @@ func (s *Service) RevealCodes(ctx context.Context, actor audit.Actor, exchangeID
 		if codes, err = s.listIssuedCodes(ctx, tx.Queries, exchangeID); err != nil {
 			return err
 		}
-		return recordAudit(ctx, tx, actor, s.clock.Now(), "gift_code.view", found.Exchange)
+		return audit.Record(ctx, tx, actor, s.clock.Now(), newAuditEntry("gift_code.view", found.Exchange, found.RewardOption))
 	})
 	return codes, err
 }

@@ -34,3 +34,18 @@ func TestRevealingCodesIsAudited(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, 1, f.QueryInt("SELECT count(*) FROM audit_entries WHERE action = 'gift_code.view' AND target_id = $1", exchangeID.String()))
 }
+
+func TestPreviousMunicipalitySeesNoEvidenceAfterAMove(t *testing.T) {
+	f, exchangeID := setUpIssuedCode(t)
+	require.NoError(t, f.Participant.Move(t.Context(), f.manager, f.profileID, "b-harbor"))
+
+	review, err := f.Exchange.GetReview(t.Context(), f.manager, exchangeID)
+	require.NoError(t, err)
+	assert.Empty(t, review.Resident.PointsByKind)
+}
+
+func TestAuditEntryNamesTheReward(t *testing.T) {
+	f := setUp(t, 500)
+	require.NoError(t, f.reject(f.createExchange(1)))
+	assert.Equal(t, 1, f.QueryInt("SELECT count(*) FROM audit_entries WHERE detail = $1", f.getStock().RewardOption.Name.JA+" × 1"))
+}

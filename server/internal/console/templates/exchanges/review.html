@@ -1,11 +1,13 @@
 {{define "back"}}{{template "backLink" link "/console/exchanges" (t "nav.exchanges")}}{{end}}
 {{define "title"}}{{template "exchangeReward" .Data}}{{end}}
 {{define "subtitle"}}{{template "exchangeResident" .Data}}{{end}}
-{{define "actions"}}{{with .Data.Resident}}<a class="button" href="/console/participants/{{.Profile.ID}}">{{icon "users"}}{{t "exchanges.openParticipant"}}</a>{{end}}{{end}}
+{{define "actions"}}{{with .Data.Resident}}{{if not .IsRestricted}}<a class="button" href="/console/participants/{{.Profile.ID}}">{{icon "users"}}{{t "exchanges.openParticipant"}}</a>{{end}}{{end}}{{end}}
 
 {{define "content"}}
 {{$exchange := .Data.Exchange}}
-{{with .Data.Resident}}{{if .Profile.SuspendedAt}}
+{{with .Data.Resident}}{{if .IsRestricted}}
+<div class="alert warning">{{icon "info"}}<p>{{t "exchanges.movedAway"}}</p></div>
+{{else if .Profile.SuspendedAt}}
 <div class="alert danger">{{icon "circle-alert"}}<p>{{t "exchanges.suspendedWarning"}}</p></div>
 {{end}}{{end}}
 <div class="columns">
@@ -20,7 +22,7 @@
         {{with $exchange.RejectionReason}}<dt>{{t "exchanges.reason"}}</dt><dd class="prose">{{.}}</dd>{{end}}
       </dl>
     </section>
-    {{if .Data.Resident}}{{template "evidence" .Data}}{{end}}
+    {{if and .Data.Resident (not .Data.Resident.IsRestricted)}}{{template "evidence" .Data}}{{end}}
   </div>
   <div class="stack">
     {{if eq $exchange.Status "requested"}}{{template "decision" .}}{{end}}
