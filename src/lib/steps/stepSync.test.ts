@@ -132,6 +132,25 @@ describe('pedometer', () => {
     });
   });
 
+  test("yesterday's steps in the health store are not counted again as this morning's", async () => {
+    const testPhone = await createRegisteredPhone();
+    testPhone.services.session.stop();
+    testPhone.phone.setState({ healthSamples: [{ time: startTime, steps: 12_000 }] });
+    addPedometerSteps(testPhone.phone, 12_000);
+    testPhone.setTime('2027-01-16T06:00:00+09:00');
+    await testPhone.restart();
+    expect(await syncAndGetServerSteps(testPhone)).toEqual({ '2027-01-15': 12_000 });
+  });
+
+  test('steps taken while closed count when the health store is empty', async () => {
+    const testPhone = await createRegisteredPhone();
+    testPhone.services.session.stop();
+    addPedometerSteps(testPhone.phone, 6);
+    testPhone.setTime('2027-01-16T12:00:00+09:00');
+    await testPhone.restart();
+    expect(await syncAndGetServerSteps(testPhone)).toEqual({ '2027-01-15': 3, '2027-01-16': 3 });
+  });
+
   test.each([7, -3650])(
     'a phone clock moved by %i days while offline loses no steps',
     async dayCount => {

@@ -69,10 +69,10 @@ export function createStepSync(options: StepSyncOptions) {
   function chooseCount(
     date: string,
     healthCount: StepCount | undefined,
-    hasHealthAccess: boolean,
+    isSensorOnly: boolean,
   ): StepCount {
-    // An estimated date could count again the steps that the health store has on another date.
-    const includesEstimate = !hasHealthAccess || healthCount?.steps === 0;
+    // An estimate could count again the steps that the health store has on a neighboring date.
+    const includesEstimate = isSensorOnly && !healthCount?.steps;
     const sensorCount = pedometerCounter.getCount(date, { includesEstimate });
     const count = healthCount && healthCount.steps >= sensorCount.steps ? healthCount : sensorCount;
     const distanceM = count.distanceM && Math.min(count.distanceM, maxDistancePerDayM);
@@ -89,6 +89,16 @@ export function createStepSync(options: StepSyncOptions) {
       await enqueueActivity(outbox, increases);
       await log.update({ queuedCounts: keepLargerCounts([...queued, ...increases]) });
     }
+  }
+
+  /** Returns undefined unless every date was read. */
+  function summarizeHealthCounts(counts: (StepCount | undefined)[], usualFirstDate: string) {
+    if (counts.length === 0 || !counts.every(Boolean)) {
+      return undefined;
+    }
+    const lastHealthDate =
+      counts.filter(count => count?.steps).at(-1)?.date ?? log.getState().lastHealthDate;
+    return { lastHealthDate, isHealthStoreEmpty: (lastHealthDate ?? '') < usualFirstDate };
   }
 
   async function readAndQueue() {
@@ -108,18 +118,16 @@ export function createStepSync(options: StepSyncOptions) {
     const dates = listDates(getLaterDate(firstUnsyncedDate, firstDate), today);
 
     const healthCounts = isAllowed(health) ? await Promise.all(dates.map(readHealthCount)) : [];
+    const coverage = summarizeHealthCounts(healthCounts, usualFirstDate);
+    const isSensorOnly = isAllowed(health)
+      ? coverage?.isHealthStoreEmpty === true
+      : health !== undefined;
     await queueIncreases(
-      dates.map((date, index) => chooseCount(date, healthCounts[index], isAllowed(health))),
+      dates.map((date, index) => chooseCount(date, healthCounts[index], isSensorOnly)),
       firstDate,
     );
-
-    if (healthCounts.length > 0 && healthCounts.every(Boolean)) {
-      const lastHealthDate =
-        healthCounts.filter(count => count?.steps).at(-1)?.date ?? log.getState().lastHealthDate;
-      await log.update({
-        lastHealthDate,
-        isHealthStoreEmpty: (lastHealthDate ?? '') < usualFirstDate,
-      });
+    if (coverage) {
+      await log.update(coverage);
     }
   }
 
