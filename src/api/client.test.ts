@@ -2,6 +2,7 @@ import { EventEmitter, once } from 'node:events';
 
 import { createRegistration } from '../../dev/testing/sampleData';
 import { createTestPhone } from '../../dev/testing/testPhone';
+import { msPerDay } from '../models/dates';
 import { getProgram, register } from './profile';
 
 afterEach(() => jest.useRealTimers());
@@ -39,4 +40,15 @@ test('a Wi-Fi sign-in page is not taken for an answer', async () => {
     response.end('<html>Sign in</html>');
   });
   await expect(getProgram(services.publicApi)).rejects.toMatchObject({ code: 'no_response' });
+});
+
+test('a response that waited for a suspended app does not set the clock back', async () => {
+  const { backend, services } = await createTestPhone();
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  backend.intercept((_request, _response, respond) => {
+    jest.setSystemTime(Date.now() + msPerDay);
+    void respond();
+  });
+  await getProgram(services.publicApi);
+  expect(services.clock.getToday()).toBe('2027-01-16');
 });

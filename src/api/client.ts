@@ -38,14 +38,17 @@ export function createApiClient({
 }: ApiClientOptions): ApiClient {
   const http = axios.create({ baseURL: serverUrl, timeout: timeoutMs, validateStatus: null });
 
-  function readResponse<Body>({ status, headers, data }: AxiosResponse): Body {
+  function readResponse<Body>({ status, headers, data }: AxiosResponse, elapsedMs: number): Body {
     const serverTime = headers['x-server-time'];
     // Without the header the answer is from a proxy or a Wi-Fi sign-in page,
     // and even a 200 does not mean that the write was stored.
     if (typeof serverTime !== 'string') {
       throw new ApiError(status >= 500 ? 'unavailable' : 'no_response');
     }
-    onServerTime(serverTime);
+    // A response that waited for a suspended app can be hours old.
+    if (elapsedMs <= timeoutMs) {
+      onServerTime(serverTime);
+    }
     const reissuedToken = headers['x-session-token'];
     if (typeof reissuedToken === 'string') {
       session?.onTokenReissued(reissuedToken);
@@ -70,10 +73,11 @@ export function createApiClient({
         Authorization: session && `Bearer ${session.getToken()}`,
         'Idempotency-Key': idempotencyKey,
       };
+      const sentAtMs = Date.now();
       const response = await http.request({ ...request, method, url, headers }).catch(() => {
         throw new ApiError('no_response');
       });
-      return readResponse(response);
+      return readResponse(response, Date.now() - sentAtMs);
     },
   };
 }

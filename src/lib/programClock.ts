@@ -17,9 +17,20 @@ export function createProgramClock(device: Pick<Device, 'now' | 'storage'>) {
     utcOffsetMinutes: tokyoOffsetMinutes,
   });
   const estimateServerMs = () => device.now() + store.getState().skewMs;
-  // A phone clock that was reset while offline must not date steps years ago.
-  const now = () => Math.max(estimateServerMs(), store.getState().lastServerMs);
   const getUtcOffsetMinutes = () => store.getState().utcOffsetMinutes;
+  /** Replaces skewMs while the phone's clock is set back, so that walks keep their duration. */
+  let fallbackSkewMs = -Infinity;
+
+  // A phone clock that was reset while offline must not date steps years ago.
+  function now(): number {
+    const { skewMs, lastServerMs } = store.getState();
+    const phoneMs = device.now();
+    if (phoneMs + skewMs >= lastServerMs) {
+      return phoneMs + skewMs;
+    }
+    fallbackSkewMs = Math.max(fallbackSkewMs, lastServerMs - phoneMs);
+    return phoneMs + fallbackSkewMs;
+  }
 
   return {
     load: store.load,
@@ -38,6 +49,7 @@ export function createProgramClock(device: Pick<Device, 'now' | 'storage'>) {
         Math.abs(serverMs - store.getState().lastServerMs) > saveIntervalMs ||
         utcOffsetMinutes !== getUtcOffsetMinutes()
       ) {
+        fallbackSkewMs = -Infinity;
         void store.update({
           skewMs: serverMs - device.now(),
           lastServerMs: serverMs,
