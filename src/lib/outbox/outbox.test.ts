@@ -1,5 +1,6 @@
 import type { ApiClient } from '../../api/client';
 import { ApiError } from '../../api/errors';
+import type { Schemas } from '../../api/types';
 import { createObjectStorage } from '../../../dev/standIns/storage';
 import { createOutbox } from './outbox';
 import type { OutboxWrite } from './writes';
@@ -82,4 +83,17 @@ test('a refused write is kept for the resident and blocks nothing', async () => 
   expect(outbox.store.getState().entries).toMatchObject([
     { write: createWrite(1), rejection: { code: 'invalid_input' } },
   ]);
+});
+
+test('a walk that is too large for a slow connection does not hold back steps', async () => {
+  const { outbox, send } = setUpOutbox();
+  send.mockImplementation(async (_method, path) => {
+    if (path === '/walks') {
+      throw new ApiError('no_response');
+    }
+  });
+  await outbox.enqueue({ kind: 'createWalk', walk: { id: 'long-walk' } as Schemas['Walk'] });
+  await outbox.enqueue(createWrite(1));
+  await outbox.flush();
+  expect(outbox.store.getState().entries).toMatchObject([{ write: { kind: 'createWalk' } }]);
 });

@@ -18,6 +18,12 @@ interface OutboxOptions {
 
 export type Outbox = ReturnType<typeof createOutbox>;
 
+/** A timeout ends a run, so a large upload must not come before the steps, which earn points. */
+function sortForSending(entries: OutboxEntry[]): OutboxEntry[] {
+  const isSentLast = (entry: OutboxEntry) => planWrite(entry.write).isSentLast;
+  return [...entries.filter(entry => !isSentLast(entry)), ...entries.filter(isSentLast)];
+}
+
 export function createOutbox({ api, storage, onSent }: OutboxOptions) {
   const entryStorage = createEntryStorage(storage);
   const store = createStore<{ entries: OutboxEntry[] }>(() => ({ entries: [] }));
@@ -59,7 +65,7 @@ export function createOutbox({ api, storage, onSent }: OutboxOptions) {
   async function sendWaitingEntries(): Promise<unknown> {
     const blockedRecordKeys = new Set<string>();
     let lastError: unknown;
-    for (const entry of listEntries()) {
+    for (const entry of sortForSending(listEntries())) {
       const { recordKey } = planWrite(entry.write);
       if (isStopped || !isWaiting(entry.id) || blockedRecordKeys.has(recordKey)) {
         continue;

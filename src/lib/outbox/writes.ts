@@ -21,9 +21,11 @@ export type OutboxWrite =
   | { kind: 'createWalk'; walk: Schemas['Walk'] }
   | { kind: 'deleteWalk'; walkId: string };
 
-export interface WritePlan {
+interface WritePlan {
   /** Writes with the same recordKey are sent in order. */
   recordKey: string;
+  /** Set for every write of a record whose upload can be too large for a slow connection. */
+  isSentLast?: true;
   /** The queries that are out of date once the write is sent. */
   staleQueries: QueryKey[];
   send(api: ApiClient): Promise<unknown>;
@@ -45,12 +47,14 @@ export function planWrite(write: OutboxWrite): WritePlan {
     case 'createWalk':
       return {
         recordKey: `walk/${write.walk.id}`,
+        isSentLast: true,
         staleQueries: [queryRoots.walks],
         send: api => createWalk(api, write.walk),
       };
     case 'deleteWalk':
       return {
         recordKey: `walk/${write.walkId}`,
+        isSentLast: true,
         staleQueries: [queryRoots.walks],
         send: api => deleteWalk(api, write.walkId),
       };
