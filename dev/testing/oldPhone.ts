@@ -19,3 +19,9 @@ export async function issueCodeOnOldPhone({ backend, services }: TestPhone) {
   const { code } = await issueTransferCode(api);
   return { profileId: profile.id, redemption: { code, birthYear: profile.birthYear } };
 }
+
+/** Makes testPhone the old phone: the backend revokes its token, as after a transfer. */
+export function moveToOtherPhone({ backend, getResident }: TestPhone): void {
+  backend.state.revokedTokens.add(getResident().token);
+  getResident().token = randomUUID();
+}

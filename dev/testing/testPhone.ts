@@ -1,6 +1,6 @@
-import { register } from '../../src/api/profile';
 import type { Schemas } from '../../src/api/types';
 import { createServices } from '../../src/lib/createServices';
+import { registerAccount } from '../../src/lib/session/registration';
 import { startFakeBackend } from '../fakeBackend/server';
 import { createStandInDevice } from '../standIns/device';
 import { allPermissionsGranted, createPhone, type PhoneState } from '../standIns/phone';
@@ -40,12 +40,8 @@ export async function createTestPhone(overrides: Partial<PhoneState> = {}) {
       backend.state.clockOffsetMs = Date.parse(time) - Date.now();
       phone.setState({ clockOffsetMs: backend.state.clockOffsetMs });
     },
-    register(municipality?: Schemas['MunicipalityCode']) {
-      const { session, publicApi } = testPhone.services;
-      return session.signIn('registration', key =>
-        register(publicApi, createRegistration(municipality), key),
-      );
-    },
+    register: (municipality?: Schemas['MunicipalityCode']): Promise<void> =>
+      registerAccount(testPhone.services, createRegistration(municipality)),
     /** Simulates process death: new services on the same disk. */
     async restart() {
       testPhone.services.session.stop();

@@ -1,9 +1,8 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 
-import { createExchange, getExchange, listExchanges } from '../api/exchanges';
+import { getExchange, listExchanges } from '../api/exchanges';
 import type { Schemas } from '../api/types';
-import { createIdempotentRequest } from '../lib/idempotentRequest';
 import { createRewardOptionsQuery } from '../lib/query/rewardOptionsQuery';
 import { queryRoots } from '../lib/query/roots';
 import { useAccount, useDeviceFlag } from './services';
@@ -45,35 +44,13 @@ export function useExchangeQuery(exchangeId: string) {
  * While `replay.error` is set, the outcome is still unknown.
  */
 export function useExchangeMutations() {
-  const { api, storage, queryClient } = useAccount();
+  const { exchangeRequest } = useAccount();
   const isOnline = useDeviceFlag('isOnline');
-  const request = useMemo(
-    () =>
-      createIdempotentRequest(
-        storage,
-        'pending-exchange',
-        (body: Schemas['ExchangeRequest'], idempotencyKey) =>
-          createExchange(api, body, idempotencyKey),
-      ),
-    [api, storage],
-  );
-
-  function invalidateQueries() {
-    const { points, exchanges, rewardOptions } = queryRoots;
-    for (const queryKey of [points, exchanges, rewardOptions]) {
-      void queryClient.invalidateQueries({ queryKey });
-    }
-  }
-
-  const replay = useMutation({
-    mutationFn: request.resolvePending,
-    onSuccess: exchange => exchange && invalidateQueries(),
-  });
+  const replay = useMutation({ mutationFn: exchangeRequest.resolvePending });
   const { mutate: startReplay } = replay;
   const submission = useMutation({
-    mutationFn: request.submit,
+    mutationFn: exchangeRequest.submit,
     onError: () => startReplay(),
-    onSettled: invalidateQueries,
   });
   useEffect(() => startReplay(), [startReplay, isOnline]);
 

@@ -1,9 +1,10 @@
 import { useMutation, useQuery, useSuspenseQuery } from '@tanstack/react-query';
 
-import { getProgram, register } from '../api/profile';
+import { getProgram } from '../api/profile';
 import type { Schemas } from '../api/types';
 import { createProfileQuery } from '../lib/query/profileQuery';
 import { queryRoots } from '../lib/query/roots';
+import { registerAccount } from '../lib/session/registration';
 import { useAccount, useServices } from './services';
 
 export function useProgramQuery() {
@@ -21,11 +22,8 @@ export function useProfile(): Schemas['Profile'] {
 }
 
 export function useRegisterMutation() {
-  const { publicApi, session } = useServices();
+  const services = useServices();
   return useMutation({
-    mutationFn: (registration: Schemas['Registration']) =>
-      session.signIn('registration', idempotencyKey =>
-        register(publicApi, registration, idempotencyKey),
-      ),
+    mutationFn: (registration: Schemas['Registration']) => registerAccount(services, registration),
   });
 }

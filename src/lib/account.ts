@@ -3,6 +3,7 @@ import type { i18n as I18n } from 'i18next';
 import type { ApiClient } from '../api/client';
 import type { Schemas } from '../api/types';
 import type { Device } from '../native/device';
+import { createExchangeRequest } from './exchangeRequest';
 import { handleSentHealthRecord, isHealthRecordWrite } from './healthRecords';
 import { createOutbox } from './outbox/outbox';
 import { planWrite, type OutboxWrite } from './outbox/writes';
@@ -30,6 +31,7 @@ export interface AccountOptions {
   clock: ProgramClock;
   permissions: PermissionService;
   i18n: I18n;
+  resolvePendingDeletion(): Promise<void>;
 }
 
 export type Account = ReturnType<typeof createAccount>;
@@ -42,6 +44,7 @@ export function createAccount(options: AccountOptions) {
   const queryPersistence = createQueryPersistence(queryClient, storage);
   const getProfile = () => queryClient.ensureQueryData(createProfileQuery(api));
   const outbox = createOutbox({ api, storage, onSent: handleSentWrite });
+  const exchangeRequest = createExchangeRequest(api, storage, queryClient);
   const pedometerCounter = createPedometerCounter(device.pedometer, clock, storage);
   const stepSync = createStepSync({
     healthStore: device.healthStore,
@@ -76,7 +79,11 @@ export function createAccount(options: AccountOptions) {
 
   /** Reads recent steps and sends everything that waits. It never rejects: the next run tries again. */
   async function synchronize(): Promise<void> {
-    await Promise.allSettled([stepSync.sync()]);
+    await Promise.allSettled([
+      stepSync.sync(),
+      exchangeRequest.deliverPending(),
+      options.resolvePendingDeletion(),
+    ]);
     await outbox.flush();
   }
 
@@ -86,11 +93,11 @@ export function createAccount(options: AccountOptions) {
     storage,
     queryClient,
     outbox,
+    exchangeRequest,
     pedometerCounter,
     stepSync,
     walkRecorder,
     push,
-    getProfile,
     synchronize,
 
     async load() {

@@ -1,4 +1,5 @@
 import { addFakeEvent, fakeCheckinCode } from '../../dev/fakeBackend/routes/events';
+import { loseResponses } from '../../dev/testing/lostResponse';
 import { createRegisteredPhone, type TestPhone } from '../../dev/testing/testPhone';
 import { submitCheckin } from './checkin';
 
@@ -8,11 +9,7 @@ function addEventCode({ backend }: TestPhone) {
 
 async function checkInAndLoseResponse(testPhone: TestPhone) {
   const checkinCode = addEventCode(testPhone);
-  testPhone.backend.intercept((_request, response, respond) => {
-    // The app takes a response without this header for a proxy's.
-    response.removeHeader('X-Server-Time');
-    void respond();
-  });
+  loseResponses(testPhone.backend, `POST /events/${checkinCode.eventId}/checkin`);
   await expect(submitCheckin(testPhone.getAccount(), checkinCode)).rejects.toMatchObject({
     code: 'no_response',
   });

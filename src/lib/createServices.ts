@@ -61,7 +61,7 @@ export function createServices(device: Device) {
       applyLanguage();
       void permissions.refresh();
       // Storage that was unreadable in the background, on a locked phone, is readable now.
-      void start();
+      void start().then(transfer.resume);
     }
   });
 

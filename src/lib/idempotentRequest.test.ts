@@ -31,3 +31,17 @@ test('a double tap sends one request', async () => {
   await Promise.all([request.submit('first'), request.submit('first')]);
   expect(send).toHaveBeenCalledTimes(1);
 });
+
+test('a slow replay does not erase the key of the next submission', async () => {
+  const { request, send } = await setUpFailedRequest('no_response');
+  send.mockImplementation(async body => {
+    if (body === 'first' && send.mock.calls.length === 2) {
+      await new Promise(resolve => setImmediate(resolve));
+    }
+    throw new ApiError(body === 'first' ? 'not_enough_points' : 'no_response');
+  });
+  await Promise.allSettled([request.resolvePending(), request.submit('second')]);
+
+  send.mockResolvedValue('result of second');
+  expect(await request.resolvePending()).toBe('result of second');
+});

@@ -1,5 +1,6 @@
 import { FakeProblem } from '../../../dev/fakeBackend/routeTypes';
 import { sendProblem } from '../../../dev/fakeBackend/server';
+import { loseResponses } from '../../../dev/testing/lostResponse';
 import { startTime } from '../../../dev/testing/sampleData';
 import {
   createRegisteredPhone,
@@ -69,10 +70,7 @@ test('the account opens once secure storage is readable again', async () => {
 
 test('a registration that is cut off by process death creates one account', async () => {
   const testPhone = await createTestPhone();
-  testPhone.backend.intercept((_request, response, respond) => {
-    response.removeHeader('X-Server-Time');
-    void respond();
-  });
+  loseResponses(testPhone.backend, 'POST /register');
   await expect(testPhone.register()).rejects.toMatchObject({ code: 'no_response' });
   testPhone.backend.intercept(undefined);
 

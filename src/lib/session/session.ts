@@ -1,23 +1,22 @@
-import { deleteAccount } from '../../api/account';
 import { createApiClient, type ApiClientOptions } from '../../api/client';
 import { ApiError, getErrorCode } from '../../api/errors';
 import type { Schemas } from '../../api/types';
 import { createSessionStore, type SessionState, type SignOutReason } from '../../stores/session';
 import { createAccount, type Account, type AccountOptions } from '../account';
+import { pendingExchangeKey } from '../exchangeRequest';
+import { createMutex } from '../mutex';
 import { createEntryStorage } from '../outbox/entries';
 import { queryCacheKey } from '../query/persistence';
 import { queryRoots } from '../query/roots';
 import { createProfileStorage } from '../scopedStorage';
 import { createCredentialStorage, type Credentials, type SignInMethod } from './credentials';
+import { isDeletionRequested, requestDeletion, resolvePendingDeletion } from './deletion';
 
-interface SessionOptions extends Omit<AccountOptions, 'profileId' | 'api' | 'sessionToken'> {
+interface SessionOptions extends Pick<AccountOptions, 'device' | 'clock' | 'permissions' | 'i18n'> {
   apiOptions: ApiClientOptions;
 }
 
 type SignInRequest = (idempotencyKey: string) => Promise<Schemas['Session']>;
-
-/** Tells a revocation by this phone's own deletion from one by a transfer, also after process death. */
-const deletionRequestedKey = 'deletion-requested';
 
 export type Session = ReturnType<typeof createSession>;
 
@@ -27,16 +26,13 @@ export function createSession({ apiOptions, ...accountOptions }: SessionOptions)
   const setState = (state: SessionState) => store.setState(state, true);
   const credentialStorage = createCredentialStorage(device);
   let activeAccount: Account | undefined;
-  let lastChange: Promise<unknown> = Promise.resolve();
+  // Changes of the session never overlap. A resident who enters this phone's own code revokes
+  // its token, and that sign-out must not erase the token that replaces it.
+  const runExclusively = createMutex();
 
-  /**
-   * Runs changes of the session one after another. A resident who enters this phone's own code
-   * revokes its token, and that sign-out must not erase the token that replaces it.
-   */
-  function runExclusively(change: () => Promise<void>): Promise<void> {
-    const result = lastChange.then(change);
-    lastChange = result.catch(() => {});
-    return result;
+  /** A late response to an account that was closed must not touch the next account. */
+  function runIfActive(account: Account, change: () => Promise<void>): Promise<void> {
+    return runExclusively(async () => (account === activeAccount ? change() : undefined));
   }
 
   function closeAccount() {
@@ -49,18 +45,15 @@ export function createSession({ apiOptions, ...accountOptions }: SessionOptions)
       ...apiOptions,
       session: {
         getToken: () => token,
-        // A late response to an account that was closed must not touch the next account.
         onTokenReissued(reissuedToken) {
-          if (account === activeAccount) {
-            void credentialStorage.save({ profileId, token: reissuedToken });
-          }
+          void runIfActive(account, () =>
+            credentialStorage.save({ profileId, token: reissuedToken }),
+          );
         },
-        onUnauthorized(error) {
-          void runExclusively(async () => {
-            if (account === activeAccount) {
-              await signOut(profileId, error.code === 'session_revoked' ? 'revoked' : 'rejected');
-            }
-          });
+        onUnauthorized({ code }) {
+          void runIfActive(account, () =>
+            signOut(profileId, code === 'session_revoked' ? 'revoked' : 'rejected'),
+          );
         },
       },
     });
@@ -69,7 +62,14 @@ export function createSession({ apiOptions, ...accountOptions }: SessionOptions)
       setState({ status: 'loading' });
     }
     closeAccount();
-    const account = createAccount({ ...accountOptions, profileId, api, sessionToken: token });
+    const account: Account = createAccount({
+      ...accountOptions,
+      profileId,
+      api,
+      sessionToken: token,
+      resolvePendingDeletion: () =>
+        runIfActive(account, () => resolvePendingDeletion(api, account.storage)),
+    });
     await account.load();
     activeAccount = account;
     account.start();
@@ -86,17 +86,22 @@ export function createSession({ apiOptions, ...accountOptions }: SessionOptions)
     const unsentEntries = await createEntryStorage(storage).list();
     if (reason === 'revoked') {
       await credentialStorage.eraseRevoked(profileId);
-      if (await storage.getItem(deletionRequestedKey)) {
+      if (await isDeletionRequested(storage)) {
         await storage.erase();
         await credentialStorage.erase();
         return setState({ status: 'unregistered' });
       }
-      await storage.removeItem(queryCacheKey);
+      // The exchange must not be made when the account returns to this phone months later.
+      await storage.removeMany([queryCacheKey, pendingExchangeKey]);
     }
     setState({ status: 'signedOut', reason, unsentCount: unsentEntries.length });
   }
 
   async function signIn(method: SignInMethod, send: SignInRequest) {
+    // A transfer has finished meanwhile, and a new account would overwrite its only token.
+    if (method === 'registration' && activeAccount) {
+      return;
+    }
     const sendWithKey = async () => send(await credentialStorage.ensureSignInKey(method));
     const { token, profile } = await sendWithKey().catch(async error => {
       if (getErrorCode(error) !== 'idempotency_key_reused') {
@@ -112,18 +117,24 @@ export function createSession({ apiOptions, ...accountOptions }: SessionOptions)
     await openAccount(credentials, profile);
   }
 
-  async function requestDeletion(account: Account) {
+  async function deleteAccount({ api, storage, profileId }: Account) {
     if (!device.isOnline.get()) {
       throw new ApiError('offline');
     }
-    await account.storage.setItem(deletionRequestedKey, 'true');
-    await deleteAccount(account.api).catch(error => {
-      // An earlier request, whose response was lost, has deleted the account.
-      if (getErrorCode(error) !== 'session_revoked') {
-        throw error;
-      }
-    });
-    await signOut(account.profileId, 'revoked');
+    await requestDeletion(api, storage);
+    await signOut(profileId, 'revoked');
+  }
+
+  async function restore() {
+    const credentials = await credentialStorage.read();
+    if (credentials) {
+      return openAccount(credentials);
+    }
+    const lastAccount = await credentialStorage.readLastAccount();
+    if (lastAccount) {
+      return signOut(lastAccount.profileId, lastAccount.isRevoked ? 'revoked' : 'tokenMissing');
+    }
+    setState({ status: 'unregistered' });
   }
 
   return {
@@ -132,17 +143,7 @@ export function createSession({ apiOptions, ...accountOptions }: SessionOptions)
     stop: closeAccount,
 
     /** Opens the stored account, if there is one. Rejects when storage is unreadable. */
-    async restore() {
-      const credentials = await credentialStorage.read();
-      if (credentials) {
-        return openAccount(credentials);
-      }
-      const lastAccount = await credentialStorage.readLastAccount();
-      if (lastAccount) {
-        return signOut(lastAccount.profileId, lastAccount.isRevoked ? 'revoked' : 'tokenMissing');
-      }
-      setState({ status: 'unregistered' });
-    },
+    restore: () => runExclusively(restore),
 
     /** Opens the session that send returns. A retry reuses the key, so a lost response loses no account. */
     signIn: (method: SignInMethod, send: SignInRequest) =>
@@ -152,6 +153,6 @@ export function createSession({ apiOptions, ...accountOptions }: SessionOptions)
     showWelcome: () => setState({ status: 'unregistered' }),
 
     /** Deletes the account on the server, and then its token and data on the phone. */
-    deleteAccount: (account: Account) => runExclusively(() => requestDeletion(account)),
+    deleteAccount: (account: Account) => runIfActive(account, () => deleteAccount(account)),
   };
 }

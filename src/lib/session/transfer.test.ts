@@ -23,6 +23,19 @@ async function redeemWithLostResponse() {
   return { testPhone, redemption, expectedState: { status: 'signedIn', profileId } };
 }
 
+/** Runs task once, between the storing of the next token and the opening of its account. */
+function runAfterTokenIsStored({ services }: TestPhone, task: () => Promise<unknown>): void {
+  const { secureStorage } = services.device;
+  const { setItem } = secureStorage;
+  const spy = jest.spyOn(secureStorage, 'setItem').mockImplementation(async (key, value) => {
+    await setItem(key, value);
+    if (key === 'credentials') {
+      spy.mockRestore();
+      await task();
+    }
+  });
+}
+
 test('a retry after a lost response keeps the account', async () => {
   const { testPhone, redemption, expectedState } = await redeemWithLostResponse();
   await testPhone.services.transfer.redeem(redemption);
@@ -42,6 +55,42 @@ test('a transfer with a lost response finishes when the phone reconnects', async
   await waitFor(() => expect(getSessionState(testPhone)).toEqual(expectedState));
 });
 
+test('a transfer with a lost response finishes when the app returns to the foreground', async () => {
+  const { testPhone, expectedState } = await redeemWithLostResponse();
+  testPhone.phone.setState({ isForeground: false });
+  testPhone.phone.setState({ isForeground: true });
+  await waitFor(() => expect(getSessionState(testPhone)).toEqual(expectedState));
+});
+
+test('registering after a lost response opens the transferred account', async () => {
+  const { testPhone, expectedState } = await redeemWithLostResponse();
+  await testPhone.register();
+  expect(getSessionState(testPhone)).toEqual(expectedState);
+});
+
+test('a registration that waited for a transfer does not replace its account', async () => {
+  const { testPhone, expectedState } = await redeemWithLostResponse();
+  await Promise.all([testPhone.services.transfer.resume(), testPhone.register()]);
+  expect(getSessionState(testPhone)).toEqual(expectedState);
+});
+
+test("a token reissued to the previous account does not replace the new account's", async () => {
+  const testPhone = await createRegisteredPhone();
+  const previousAccount = testPhone.getAccount();
+  const { profileId, redemption } = await issueCodeOnOldPhone(testPhone);
+  testPhone.backend.intercept((request, response, respond) => {
+    if (request.headers.authorization === `Bearer ${testPhone.getResident().token}`) {
+      response.setHeader('X-Session-Token', 'reissued');
+    }
+    void respond();
+  });
+  runAfterTokenIsStored(testPhone, () => getProfile(previousAccount.api));
+
+  await testPhone.services.transfer.redeem(redemption);
+  await testPhone.restart();
+  expect(getSessionState(testPhone)).toEqual({ status: 'signedIn', profileId });
+});
+
 test('a code that was entered offline is not sent later', async () => {
   const testPhone = await createTestPhone();
   const { redemption } = await issueCodeOnOldPhone(testPhone);
@@ -58,14 +107,9 @@ test("entering this phone's own code keeps the new token although the old one ge
   const testPhone = await createRegisteredPhone();
   const { api, profileId } = testPhone.getAccount();
   const { code } = await issueTransferCode(api);
-  const { secureStorage } = testPhone.services.device;
-  const { setItem } = secureStorage;
-  jest.spyOn(secureStorage, 'setItem').mockImplementation(async (key, value) => {
-    await setItem(key, value);
-    if (key === 'credentials') {
-      await expect(getProfile(api)).rejects.toMatchObject({ code: 'session_revoked' });
-    }
-  });
+  runAfterTokenIsStored(testPhone, () =>
+    expect(getProfile(api)).rejects.toMatchObject({ code: 'session_revoked' }),
+  );
 
   await testPhone.services.transfer.redeem({ code, birthYear: 1958 });
   await testPhone.restart();

@@ -25,6 +25,7 @@ export function createTransfer(
   );
   return {
     redeem: request.submit,
+    resolvePending: request.resolvePending,
     /** Finishes a transfer whose outcome is unknown. It never rejects: the next call tries again. */
     resume: () => request.resolvePending().catch(() => undefined),
   };
