@@ -4,7 +4,6 @@ import { rnw } from 'vite-plugin-rnw';
 
 export default defineConfig({
   root: import.meta.dirname,
-  cacheDir: '../../build/vite-cache',
   plugins: [
     rnw({
       // Only these packages contain worklets or untransformed JSX, so the rest skip Babel.
@@ -20,6 +19,8 @@ export default defineConfig({
     emptyOutDir: true,
     minify: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { input: ['dev/preview/index.html', 'dev/preview/phone.html'] },
+    rolldownOptions: {
+      input: ['index.html', 'phone.html'].map(name => `${import.meta.dirname}/${name}`),
+    },
   },
 });
