@@ -25,15 +25,11 @@ type tokenClaims struct {
 }
 
 func newTokenSigner(keys []secret.Key) tokenSigner {
-	signer := tokenSigner{currentKeyID: deriveKeyID(keys[0]), keysByID: map[string][]byte{}}
+	signer := tokenSigner{currentKeyID: hex.EncodeToString(keys[0].ComputeID()), keysByID: map[string][]byte{}}
 	for _, key := range keys {
-		signer.keysByID[deriveKeyID(key)] = key[:]
+		signer.keysByID[hex.EncodeToString(key.ComputeID())] = key[:]
 	}
 	return signer
-}
-
-func deriveKeyID(key secret.Key) string {
-	return hex.EncodeToString(key.Hash("key-id", "")[:4])
 }
 
 func (s tokenSigner) sign(profileID, sessionID uuid.UUID) (string, error) {

@@ -3,12 +3,9 @@ package api
 import (
 	"context"
 
-	"github.com/google/uuid"
-
 	"sanpoint.app/server/internal/api/oapi"
 	"sanpoint.app/server/internal/exchange"
 	"sanpoint.app/server/internal/postgres/db"
-	"sanpoint.app/server/internal/problem"
 )
 
 func (h *handlers) ListRewardOptions(ctx context.Context, _ oapi.ListRewardOptionsRequestObject) (oapi.ListRewardOptionsResponseObject, error) {
@@ -31,23 +28,15 @@ func (h *handlers) CreateExchange(ctx context.Context, request oapi.CreateExchan
 }
 
 func (h *handlers) ListExchanges(ctx context.Context, request oapi.ListExchangesRequestObject) (oapi.ListExchangesResponseObject, error) {
-	var beforeID *uuid.UUID
-	if cursor := request.Params.Cursor; cursor != nil {
-		parsed, err := uuid.Parse(*cursor)
-		if err != nil {
-			return nil, problem.InvalidField("cursor", problem.Invalid, "cursor must be the nextCursor of the previous page")
-		}
-		beforeID = &parsed
+	beforeID, err := parseIDCursor(request.Params.Cursor)
+	if err != nil {
+		return nil, err
 	}
 	page, err := h.services.Exchange.ListHistory(ctx, getResident(ctx).ID, beforeID)
 	if err != nil {
 		return nil, err
 	}
-	response := oapi.ListExchanges200JSONResponse{Exchanges: mapSlice(page.Exchanges, toExchange)}
-	if page.NextBeforeID != nil {
-		response.NextCursor = new(page.NextBeforeID.String())
-	}
-	return response, nil
+	return oapi.ListExchanges200JSONResponse{Exchanges: mapSlice(page.Exchanges, toExchange), NextCursor: formatIDCursor(page.NextBeforeID)}, nil
 }
 
 func (h *handlers) GetExchange(ctx context.Context, request oapi.GetExchangeRequestObject) (oapi.GetExchangeResponseObject, error) {

@@ -3,31 +3,22 @@ package api
 import (
 	"context"
 
-	"github.com/google/uuid"
-
 	"sanpoint.app/server/internal/api/oapi"
 	"sanpoint.app/server/internal/notice"
-	"sanpoint.app/server/internal/problem"
 )
 
 func (h *handlers) ListNotices(ctx context.Context, request oapi.ListNoticesRequestObject) (oapi.ListNoticesResponseObject, error) {
-	var afterID *uuid.UUID
-	if cursor := request.Params.Cursor; cursor != nil {
-		id, err := uuid.Parse(*cursor)
-		if err != nil {
-			return nil, problem.InvalidField("cursor", problem.Invalid, "cursor must be the nextCursor of a page of notices")
-		}
-		afterID = &id
+	afterID, err := parseIDCursor(request.Params.Cursor)
+	if err != nil {
+		return nil, err
 	}
 	page, err := h.services.Notice.ListPublished(ctx, getResident(ctx), afterID)
 	if err != nil {
 		return nil, err
 	}
-	response := oapi.ListNotices200JSONResponse{Notices: mapSlice(page.Notices, toNoticeSummary), UnreadCount: page.UnreadCount}
-	if page.NextAfterID != nil {
-		response.NextCursor = new(page.NextAfterID.String())
-	}
-	return response, nil
+	return oapi.ListNotices200JSONResponse{
+		Notices: mapSlice(page.Notices, toNoticeSummary), UnreadCount: page.UnreadCount, NextCursor: formatIDCursor(page.NextAfterID),
+	}, nil
 }
 
 func (h *handlers) GetNotice(ctx context.Context, request oapi.GetNoticeRequestObject) (oapi.GetNoticeResponseObject, error) {

@@ -35,6 +35,11 @@ func Date(instant time.Time) time.Time {
 	return time.Date(year, month, day, 0, 0, 0, 0, time.UTC)
 }
 
+// StartOfDay returns the instant at which date begins in location.
+func StartOfDay(date time.Time, location *time.Location) time.Time {
+	return time.Date(date.Year(), date.Month(), date.Day(), 0, 0, 0, 0, location)
+}
+
 // FiscalYear returns the year of the last 1 April at or before date.
 func FiscalYear(date time.Time) int {
 	if date.Month() < time.April {

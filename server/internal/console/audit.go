@@ -3,9 +3,9 @@ package console
 import (
 	"slices"
 	"strings"
-	"time"
 
 	"sanpoint.app/server/internal/audit"
+	"sanpoint.app/server/internal/calendar"
 	"sanpoint.app/server/internal/postgres/db"
 	"sanpoint.app/server/internal/problem"
 	"sanpoint.app/server/internal/profile"
@@ -82,10 +82,10 @@ func readAuditFilter(r *request) (audit.Filter, error) {
 		}
 	}
 	if from := r.form.getOptionalDate("from"); from != nil {
-		filter.StartTime = new(time.Date(from.Year(), from.Month(), from.Day(), 0, 0, 0, 0, r.form.location))
+		filter.StartTime = new(calendar.StartOfDay(*from, r.form.location))
 	}
 	if to := r.form.getOptionalDate("to"); to != nil {
-		filter.EndTime = new(time.Date(to.Year(), to.Month(), to.Day()+1, 0, 0, 0, 0, r.form.location))
+		filter.EndTime = new(calendar.StartOfDay(to.AddDate(0, 0, 1), r.form.location))
 	}
 	if filter.StartTime != nil && filter.EndTime != nil && !filter.EndTime.After(*filter.StartTime) {
 		r.form.invalid.Add("to", problem.OutOfRange, "to must not be before from")

@@ -11,20 +11,16 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"golang.org/x/text/width"
 
 	"sanpoint.app/server/internal/localized"
 	"sanpoint.app/server/internal/problem"
+	"sanpoint.app/server/internal/typedcode"
 )
 
 // dateTimeLayout is the value format of <input type="datetime-local">.
 const dateTimeLayout = "2006-01-02T15:04"
 
-var (
-	groupedInteger = regexp.MustCompile(`^[+-]?\d{1,3}(,\d{3})+$`)
-	// A Japanese input method types the minus key as one of these.
-	minusReplacer = strings.NewReplacer("ー", "-", "−", "-")
-)
+var groupedInteger = regexp.MustCompile(`^[+-]?\d{1,3}(,\d{3})+$`)
 
 // form holds the values of the query and the body. A typed getter records a
 // field error and returns the zero value; getError reports them together.
@@ -136,7 +132,7 @@ func (f *form) getFile(name string) []byte {
 
 func parseField[T any](f *form, name string, parse func(string) (T, error)) T {
 	var zero T
-	text := minusReplacer.Replace(width.Fold.String(f.getText(name)))
+	text := typedcode.FoldWidth(f.getText(name))
 	if text == "" {
 		f.invalid.Add(name, problem.Required, "%s is required", name)
 		return zero

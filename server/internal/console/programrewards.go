@@ -40,7 +40,7 @@ func (c *console) showRewardOptions(r *request) error {
 }
 
 func (c *console) showNewRewardOption(r *request) error {
-	r.form.setDefault("kind", "gift_code")
+	r.form.setDefault("kind", program.KindGiftCode)
 	return r.render("program/reward", nil)
 }
 

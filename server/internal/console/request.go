@@ -13,10 +13,9 @@ import (
 
 	"sanpoint.app/server/internal/audit"
 	"sanpoint.app/server/internal/problem"
+	"sanpoint.app/server/internal/program"
 	"sanpoint.app/server/internal/staff"
 )
-
-var municipalityCodes = []string{"A", "B"}
 
 // request is what a handler reads from and responds through.
 type request struct {
@@ -50,8 +49,8 @@ func (c *console) newRequest(w http.ResponseWriter, httpRequest *http.Request) *
 // because an admin may have chosen the other one in another tab since.
 func (r *request) selectMunicipality() {
 	chosen := cmp.Or(r.form.getText("pageMunicipality"), r.getCookie(municipalityCookie))
-	if !slices.Contains(municipalityCodes, chosen) {
-		chosen = municipalityCodes[0]
+	if !slices.Contains(program.MunicipalityCodes, chosen) {
+		chosen = program.MunicipalityCodes[0]
 	}
 	r.municipality = cmp.Or(r.actor.Municipality, chosen)
 }

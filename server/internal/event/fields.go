@@ -34,13 +34,13 @@ type Fields struct {
 	ImageID     *uuid.UUID
 }
 
-// Validate returns an InvalidInput error that names every invalid field.
-func (f Fields) Validate() error {
+// normalize returns f as it is stored, or an error that names every invalid field.
+func (f Fields) normalize() (Fields, error) {
 	var invalid problem.FieldErrors
-	invalid.RequireText("title", f.Title, maxTitleLength)
-	invalid.RequireText("venue", f.Venue, maxVenueLength)
+	f.Title = invalid.RequireLine("title", f.Title, maxTitleLength)
+	f.Venue = invalid.RequireLine("venue", f.Venue, maxVenueLength)
 	if f.Description != "" {
-		invalid.RequireText("description", f.Description, maxDescriptionLength)
+		f.Description = invalid.RequireText("description", f.Description, maxDescriptionLength)
 	}
 
 	if f.StartsAt.IsZero() {
@@ -59,5 +59,5 @@ func (f Fields) Validate() error {
 	if f.CodeMode != ModePoster && f.CodeMode != ModeRotating {
 		invalid.Add("codeMode", problem.Invalid, "codeMode must be %q or %q", ModePoster, ModeRotating)
 	}
-	return invalid.Err()
+	return f, invalid.Err()
 }

@@ -19,7 +19,7 @@ func (s *Service) Create(ctx context.Context, actor audit.Actor, municipality st
 	if err := actor.Authorize(municipality); err != nil {
 		return event, err
 	}
-	if err := fields.Validate(); err != nil {
+	if fields, err = fields.normalize(); err != nil {
 		return event, err
 	}
 	err = s.database.InTx(ctx, func(tx postgres.Tx) error {
@@ -39,7 +39,8 @@ func (s *Service) Create(ctx context.Context, actor audit.Actor, municipality st
 // Update replaces the event's fields. Points that are already awarded do not change.
 func (s *Service) Update(ctx context.Context, actor audit.Actor, eventID uuid.UUID, fields Fields) error {
 	return s.change(ctx, actor, eventID, "event.update", func(tx postgres.Tx) (db.Event, error) {
-		if err := fields.Validate(); err != nil {
+		fields, err := fields.normalize()
+		if err != nil {
 			return db.Event{}, err
 		}
 		return tx.UpdateEvent(ctx, db.UpdateEventParams{

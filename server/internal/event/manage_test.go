@@ -40,6 +40,15 @@ func TestMistypedYearIsRefused(t *testing.T) {
 	assert.Equal(t, problem.TooLong, testkit.RequireFieldError(t, err).Code)
 }
 
+func TestLineBreakPastedFromAWordProcessorIsStoredAsLF(t *testing.T) {
+	s := newScenario(t, event.ModePoster)
+	fields := s.NewEventFields()
+	fields.Description = "Bring water.\vWear a hat."
+	created, err := s.Event.Create(t.Context(), s.operator, "A", fields)
+	require.NoError(t, err)
+	assert.Equal(t, "Bring water.\nWear a hat.", created.Description)
+}
+
 func TestStaffOfOtherMunicipalityAreRefused(t *testing.T) {
 	s := newScenario(t, event.ModePoster)
 	s.operator = s.CreateActor(audit.Manager, "B")

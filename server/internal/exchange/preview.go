@@ -41,7 +41,7 @@ type Batch struct {
 // PreviewImport validates upload and stores nothing. The token is the encrypted
 // batch, to pass to Import. A fault in the file is a csvimport.Errors.
 func (s *Service) PreviewImport(ctx context.Context, actor audit.Actor, upload Upload) (batch Batch, token string, err error) {
-	batch.Option, err = s.database.GetExchangeOption(ctx, upload.OptionID)
+	batch.Option, err = s.database.GetRewardOption(ctx, upload.OptionID)
 	if postgres.IsNoRows(err) {
 		return Batch{}, "", problem.InvalidField("optionId", problem.Required, "optionId must be a reward option")
 	}
@@ -53,7 +53,7 @@ func (s *Service) PreviewImport(ctx context.Context, actor audit.Actor, upload U
 	}
 
 	var invalid problem.FieldErrors
-	batch.Name = invalid.RequireText("batchName", upload.BatchName, MaxBatchNameLength)
+	batch.Name = invalid.RequireLine("batchName", upload.BatchName, MaxBatchNameLength)
 	minExpiresOn := computeMinExpiry(s.clock.Now())
 	if (Code{ExpiresOn: upload.ExpiresOn}).expiresBefore(minExpiresOn) {
 		invalid.Add("expiresOn", ExpiryTooSoon, "expiresOn must be at least %d days ahead", MinValidityDays)

@@ -57,7 +57,7 @@ func create(ctx context.Context, tx postgres.Tx, account ledger.Account, request
 	if err := account.RequireActive(); err != nil {
 		return uuid.Nil, err
 	}
-	option, err := tx.GetExchangeOption(ctx, request.OptionID)
+	option, err := tx.GetRewardOption(ctx, request.OptionID)
 	if err != nil && !postgres.IsNoRows(err) {
 		return uuid.Nil, fmt.Errorf("get reward option: %w", err)
 	}

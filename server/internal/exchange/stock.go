@@ -8,6 +8,7 @@ import (
 
 	"sanpoint.app/server/internal/calendar"
 	"sanpoint.app/server/internal/postgres/db"
+	"sanpoint.app/server/internal/program"
 )
 
 const (
@@ -25,7 +26,7 @@ type Stock struct {
 // IsLow reports whether staff should import more codes. Paper vouchers whose
 // serial numbers have only ever been typed have no stock to run out of.
 func (s Stock) IsLow() bool {
-	usesStock := s.HasBatch || s.RewardOption.Kind == "gift_code"
+	usesStock := s.HasBatch || s.RewardOption.Kind == program.KindGiftCode
 	if !s.RewardOption.Active {
 		return usesStock && s.AvailableCount < s.WaitingUnits
 	}

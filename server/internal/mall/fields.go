@@ -2,7 +2,6 @@ package mall
 
 import (
 	"time"
-	"unicode/utf8"
 
 	"sanpoint.app/server/internal/localized"
 	"sanpoint.app/server/internal/postgres/db"
@@ -31,24 +30,15 @@ type Fields struct {
 
 func (f Fields) applyTo(mall *db.Mall) error {
 	var invalid problem.FieldErrors
-	if f.Name.IsEmpty() {
-		invalid.Add("name", problem.Required, "name is required in at least one language")
-	}
-	validateLength(&invalid, "name", f.Name, maxNameLength)
-	validateLength(&invalid, "address", f.Address, maxAddressLength)
-	validateLength(&invalid, "description", f.Description, maxDescriptionLength)
+	localized.Require(&invalid, "name", f.Name, maxNameLength)
+	localized.LimitLength(&invalid, "address", f.Address, maxAddressLength)
+	localized.LimitLength(&invalid, "description", f.Description, maxDescriptionLength)
 
 	mall.Name, mall.Address, mall.Description, mall.Active = f.Name, f.Address, f.Description, f.Active
 	mall.OpensAt = parseTimeOfDay(&invalid, "opensAt", f.OpensAt)
 	mall.ClosesAt = parseTimeOfDay(&invalid, "closesAt", f.ClosesAt)
 	mall.Points, mall.RadiusM = parseBoundary(&invalid, f.Points, f.RadiusM)
 	return invalid.Err()
-}
-
-func validateLength(invalid *problem.FieldErrors, field string, text localized.Text, maxLength int) {
-	if max(utf8.RuneCountInString(text.JA), utf8.RuneCountInString(text.EN)) > maxLength {
-		invalid.Add(field, problem.TooLong, "%s must be at most %d characters", field, maxLength)
-	}
 }
 
 func parseTimeOfDay(invalid *problem.FieldErrors, field, text string) string {

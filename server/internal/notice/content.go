@@ -2,13 +2,11 @@ package notice
 
 import (
 	"slices"
-	"strings"
-	"unicode"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 
 	"sanpoint.app/server/internal/problem"
+	"sanpoint.app/server/internal/program"
 )
 
 // The limits of a notice's text, in Unicode code points.
@@ -26,37 +24,15 @@ type Content struct {
 	ImageID      *uuid.UUID
 }
 
-// Browsers submit CRLF, and word processors copy a manual line break as a vertical tab.
-var lineBreakReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n", "\v", "\n")
-
-func (c Content) normalize() Content {
-	c.Title = strings.TrimSpace(c.Title)
-	c.Body = strings.TrimSpace(lineBreakReplacer.Replace(c.Body))
-	return c
-}
-
-func (c Content) validate() error {
+// normalize returns c as it is stored, or an error that names every invalid field.
+func (c Content) normalize() (Content, error) {
 	var invalid problem.FieldErrors
-	if !slices.Contains([]string{"", "A", "B"}, c.Municipality) {
+	if c.Municipality != "" && !slices.Contains(program.MunicipalityCodes, c.Municipality) {
 		invalid.Add("municipality", problem.Invalid, "municipality must be A, B or empty")
 	}
-	validateText(&invalid, "title", c.Title, MaxTitleLength, "\t")
-	validateText(&invalid, "body", c.Body, MaxBodyLength, "\t\n")
-	return invalid.Err()
-}
-
-func validateText(invalid *problem.FieldErrors, field, text string, maxLength int, allowedControls string) {
-	isRefused := func(character rune) bool {
-		return unicode.IsControl(character) && !strings.ContainsRune(allowedControls, character)
-	}
-	switch {
-	case text == "":
-		invalid.Add(field, problem.Required, "%s is required", field)
-	case utf8.RuneCountInString(text) > maxLength:
-		invalid.Add(field, problem.TooLong, "%s must have at most %d characters", field, maxLength)
-	case !utf8.ValidString(text) || strings.ContainsFunc(text, isRefused):
-		invalid.Add(field, problem.Invalid, "%s must be UTF-8 without control characters", field)
-	}
+	c.Title = invalid.RequireLine("title", c.Title, MaxTitleLength)
+	c.Body = invalid.RequireText("body", c.Body, MaxBodyLength)
+	return c, invalid.Err()
 }
 
 func (c Content) getMunicipalityColumn() *string {

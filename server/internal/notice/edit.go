@@ -14,8 +14,8 @@ import (
 
 // CreateDraft stores content as a draft and returns its ID.
 func (s *Service) CreateDraft(ctx context.Context, actor audit.Actor, content Content) (uuid.UUID, error) {
-	content = content.normalize()
-	if err := checkContent(actor, content); err != nil {
+	content, err := acceptContent(actor, content)
+	if err != nil {
 		return uuid.Nil, err
 	}
 	id, now := postgres.NewID(), s.clock.Now()
@@ -35,8 +35,8 @@ func (s *Service) CreateDraft(ctx context.Context, actor audit.Actor, content Co
 
 // Edit replaces a notice's content. A published notice keeps its audience, its date and its readings.
 func (s *Service) Edit(ctx context.Context, actor audit.Actor, id uuid.UUID, content Content) error {
-	content = content.normalize()
-	if err := checkContent(actor, content); err != nil {
+	content, err := acceptContent(actor, content)
+	if err != nil {
 		return err
 	}
 	return s.applyChange(ctx, actor, id, change{
@@ -67,9 +67,9 @@ func (s *Service) DeleteDraft(ctx context.Context, actor audit.Actor, id uuid.UU
 	})
 }
 
-func checkContent(actor audit.Actor, content Content) error {
+func acceptContent(actor audit.Actor, content Content) (Content, error) {
 	if err := actor.Authorize(content.Municipality); err != nil {
-		return err
+		return Content{}, err
 	}
-	return content.validate()
+	return content.normalize()
 }

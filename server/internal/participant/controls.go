@@ -43,7 +43,7 @@ func (s *Service) Reinstate(ctx context.Context, actor audit.Actor, profileID uu
 }
 
 // Move makes the participant a resident of a district of the other municipality.
-// The balance moves too; an open exchange stays with the municipality that received it.
+// The balance moves too. It is refused while an exchange is open or an entry is pending.
 func (s *Service) Move(ctx context.Context, actor audit.Actor, profileID uuid.UUID, districtID string) error {
 	return s.runStaffAction(ctx, actor, profileID, func(action staffAction) error {
 		district, err := action.tx.GetDistrict(ctx, districtID)

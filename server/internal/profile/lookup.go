@@ -22,7 +22,7 @@ const (
 )
 
 // FindByParticipantNumber returns the resident of municipality who has the
-// number in input and can earn points. An empty municipality matches both.
+// number in input and can earn points.
 func FindByParticipantNumber(ctx context.Context, queries *db.Queries, municipality, input string) (db.Profile, error) {
 	refuse := func(code problem.FieldCode, detail string) (db.Profile, error) {
 		return db.Profile{}, problem.InvalidField(ParticipantNumberField, code, "%s %s", ParticipantNumberField, detail)
@@ -41,7 +41,7 @@ func FindByParticipantNumber(ctx context.Context, queries *db.Queries, municipal
 		return refuse(UnknownParticipant, "belongs to no profile")
 	case err != nil:
 		return db.Profile{}, fmt.Errorf("get profile by participant number: %w", err)
-	case municipality != "" && resident.Municipality != municipality:
+	case resident.Municipality != municipality:
 		return refuse(OtherMunicipalityParticipant, "belongs to a profile of the other municipality")
 	case resident.SuspendedAt != nil:
 		return refuse(SuspendedParticipant, "belongs to a suspended profile")

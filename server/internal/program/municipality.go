@@ -3,9 +3,6 @@ package program
 import (
 	"context"
 	"regexp"
-	"strings"
-
-	"golang.org/x/text/width"
 
 	"sanpoint.app/server/internal/audit"
 	"sanpoint.app/server/internal/localized"
@@ -13,16 +10,13 @@ import (
 	"sanpoint.app/server/internal/postgres"
 	"sanpoint.app/server/internal/postgres/db"
 	"sanpoint.app/server/internal/problem"
+	"sanpoint.app/server/internal/typedcode"
 )
 
 const maxContactHoursLength = 100
 
-var (
-	// The app dials this number, so it cannot carry words such as an extension.
-	phonePattern = regexp.MustCompile(`^\+?[0-9(][0-9 ()-]{3,18}[0-9]$`)
-	// A Japanese input method types the hyphen key as one of these.
-	hyphenReplacer = strings.NewReplacer("ー", "-", "−", "-", "‐", "-")
-)
+// The app dials this number, so it cannot carry words such as an extension.
+var phonePattern = regexp.MustCompile(`^\+?[0-9(][0-9 ()-]{3,18}[0-9]$`)
 
 // Details are a municipality's name and how residents reach it.
 type Details struct {
@@ -34,8 +28,8 @@ type Details struct {
 
 // UpdateDetails replaces the details of municipality.
 func (s *Settings) UpdateDetails(ctx context.Context, actor audit.Actor, municipality string, details Details) error {
-	details.ContactPhone = hyphenReplacer.Replace(width.Fold.String(details.ContactPhone))
-	details.ContactEmail = width.Fold.String(details.ContactEmail)
+	details.ContactPhone = typedcode.FoldWidth(details.ContactPhone)
+	details.ContactEmail = typedcode.FoldWidth(details.ContactEmail)
 	if err := details.validate(); err != nil {
 		return err
 	}
@@ -60,8 +54,6 @@ func (d Details) validate() error {
 	if d.ContactEmail != "" && !mail.IsAddress(d.ContactEmail) {
 		invalid.Add("contactEmail", problem.Invalid, "contactEmail must be one email address")
 	}
-	if !d.ContactHours.IsEmpty() {
-		checkText(&invalid, "contactHours", d.ContactHours, maxContactHoursLength)
-	}
+	localized.LimitLength(&invalid, "contactHours", d.ContactHours, maxContactHoursLength)
 	return invalid.Err()
 }

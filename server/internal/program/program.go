@@ -10,7 +10,10 @@ import (
 	"sanpoint.app/server/internal/postgres/db"
 )
 
-// Service reads and changes the program's settings.
+// MunicipalityCodes are the values of municipalities.code.
+var MunicipalityCodes = []string{"A", "B"}
+
+// Service reads what the municipalities have configured. Settings changes it.
 type Service struct {
 	database *postgres.Database
 }

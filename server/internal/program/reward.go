@@ -11,6 +11,12 @@ import (
 	"sanpoint.app/server/internal/problem"
 )
 
+// The values of reward_options.kind.
+const (
+	KindGiftCode = "gift_code"
+	KindVoucher  = "voucher"
+)
+
 const maxInstructionsLength = 1000
 
 // RewardText is what residents read about a reward option.
@@ -22,18 +28,18 @@ type RewardText struct {
 func (t RewardText) findErrors() problem.FieldErrors {
 	var invalid problem.FieldErrors
 	checkName(&invalid, t.Name)
-	checkText(&invalid, "instructions", t.Instructions, maxInstructionsLength)
+	localized.Require(&invalid, "instructions", t.Instructions, maxInstructionsLength)
 	return invalid
 }
 
 // ListRewardOptions returns the active options, then the retired ones.
 func (s *Settings) ListRewardOptions(ctx context.Context, municipality string) ([]db.RewardOption, error) {
-	return s.database.ListConfiguredRewardOptions(ctx, municipality)
+	return s.database.ListRewardOptions(ctx, municipality)
 }
 
 // GetRewardOption returns an option that actor may change.
 func (s *Settings) GetRewardOption(ctx context.Context, actor audit.Actor, optionID string) (db.RewardOption, error) {
-	option, err := s.database.GetConfiguredRewardOption(ctx, optionID)
+	option, err := s.database.GetRewardOption(ctx, optionID)
 	if postgres.IsNoRows(err) {
 		return db.RewardOption{}, problem.New(problem.NotFound, "no reward option has this ID")
 	}
@@ -46,7 +52,7 @@ func (s *Settings) GetRewardOption(ctx context.Context, actor audit.Actor, optio
 // AddRewardOption offers a new option at the program's fixed price. kind is permanent.
 func (s *Settings) AddRewardOption(ctx context.Context, actor audit.Actor, municipality, kind string, text RewardText) error {
 	invalid := text.findErrors()
-	if kind != "gift_code" && kind != "voucher" {
+	if kind != KindGiftCode && kind != KindVoucher {
 		invalid.Add("kind", problem.Invalid, "kind must be gift_code or voucher")
 	}
 	if err := invalid.Err(); err != nil {

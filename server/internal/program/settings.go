@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"strings"
 	"unicode"
-	"unicode/utf8"
 
 	"sanpoint.app/server/internal/audit"
 	"sanpoint.app/server/internal/calendar"
@@ -48,18 +47,8 @@ func (s *Settings) change(ctx context.Context, actor audit.Actor, entry audit.En
 	})
 }
 
-// checkText requires one language at least, and limits each to maxLength characters.
-func checkText(invalid *problem.FieldErrors, field string, text localized.Text, maxLength int) {
-	switch {
-	case text.IsEmpty():
-		invalid.Add(field, problem.Required, "%s is required in Japanese or English", field)
-	case max(utf8.RuneCountInString(text.JA), utf8.RuneCountInString(text.EN)) > maxLength:
-		invalid.Add(field, problem.TooLong, "%s must be at most %d characters in each language", field, maxLength)
-	}
-}
-
 func checkName(invalid *problem.FieldErrors, name localized.Text) {
-	checkText(invalid, "name", name, maxNameLength)
+	localized.Require(invalid, "name", name, maxNameLength)
 	if strings.ContainsFunc(name.JA+name.EN, unicode.IsControl) {
 		invalid.Add("name", problem.Invalid, "name must not contain control characters")
 	}

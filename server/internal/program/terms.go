@@ -24,7 +24,7 @@ func (s *Settings) ListTerms(ctx context.Context, municipality string) ([]db.Ter
 // PublishTerms adds the version after baseVersion, which must still be the newest (0 when there is none).
 func (s *Settings) PublishTerms(ctx context.Context, actor audit.Actor, municipality string, baseVersion int, body localized.Text) error {
 	var invalid problem.FieldErrors
-	checkText(&invalid, "body", body, maxTermsLength)
+	localized.Require(&invalid, "body", body, maxTermsLength)
 	if err := invalid.Err(); err != nil {
 		return err
 	}

@@ -23,7 +23,7 @@ const (
 	Suspended        UnrankedReason = "suspended"
 )
 
-// Row is one resident's place. Equal steps share a rank.
+// Row is one resident's rank. Equal steps share a rank.
 type Row struct {
 	Rank     int
 	Nickname string

@@ -56,7 +56,7 @@ func (s *Service) getParticipation(ctx context.Context, municipality string, per
 	if err != nil {
 		return Participation{}, fmt.Errorf("list activity cohorts: %w", err)
 	}
-	districts, err := s.database.ListReportDistricts(ctx, municipality)
+	districts, err := s.database.ListDistricts(ctx, municipality)
 	if err != nil {
 		return Participation{}, fmt.Errorf("list districts: %w", err)
 	}

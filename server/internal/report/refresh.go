@@ -72,7 +72,7 @@ func refreshActivity(ctx context.Context, tx postgres.Tx, fromMonth, now time.Ti
 		nextMonth, fiscalYear := month.AddDate(0, 1, 0), calendar.FiscalYear(month)
 		params := db.CreateActivityRollupParams{
 			Month: month, NextMonth: nextMonth, BeforeDate: nextMonth,
-			MonthStartedAt: getMidnight(month, now.Location()), MonthEndedAt: getMidnight(nextMonth, now.Location()),
+			MonthStartedAt: calendar.StartOfDay(month, now.Location()), MonthEndedAt: calendar.StartOfDay(nextMonth, now.Location()),
 			FiscalYear: fiscalYear, FiscalYearStart: NewFiscalYear(fiscalYear).FirstMonth,
 		}
 		if today.Before(nextMonth) {
@@ -89,7 +89,7 @@ func refreshPoints(ctx context.Context, tx postgres.Tx, fromDate time.Time, loca
 	if err := tx.DeletePointRollup(ctx, fromDate); err != nil {
 		return err
 	}
-	if err := tx.CreateEntryRollup(ctx, db.CreateEntryRollupParams{FromTime: getMidnight(fromDate, location), TimeZone: location.String()}); err != nil {
+	if err := tx.CreateEntryRollup(ctx, db.CreateEntryRollupParams{FromTime: calendar.StartOfDay(fromDate, location), TimeZone: location.String()}); err != nil {
 		return err
 	}
 	return tx.CreateMoveRollup(ctx, fromDate)
@@ -100,8 +100,4 @@ func refreshRewards(ctx context.Context, tx postgres.Tx, location *time.Location
 		return err
 	}
 	return tx.CreateRewardRollup(ctx, location.String())
-}
-
-func getMidnight(date time.Time, location *time.Location) time.Time {
-	return time.Date(date.Year(), date.Month(), date.Day(), 0, 0, 0, 0, location)
 }

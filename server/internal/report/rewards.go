@@ -46,7 +46,7 @@ func (f CodeFigures) GetDiscrepancy() int64 {
 }
 
 func (s *Service) listRewards(ctx context.Context, municipality string, period Period) ([]Reward, error) {
-	options, err := s.database.ListReportOptions(ctx, municipality)
+	options, err := s.database.ListRewardOptions(ctx, municipality)
 	if err != nil {
 		return nil, fmt.Errorf("list reward options: %w", err)
 	}

@@ -28,3 +28,9 @@ func (k *Key) Hash(purpose, value string) []byte {
 	mac.Write([]byte(purpose + "\x00" + value))
 	return mac.Sum(nil)
 }
+
+// ComputeID returns a short public name of k, by which a token or a ciphertext refers to its key.
+func (k *Key) ComputeID() []byte {
+	const idLength = 4
+	return k.Hash("key-id", "")[:idLength]
+}

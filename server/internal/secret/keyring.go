@@ -8,15 +8,13 @@ import (
 	"fmt"
 )
 
-const keyIDLength = 4
-
 // Keyring encrypts with its first key and decrypts with any of its keys. A
 // ciphertext is the key's ID followed by the AES-256-GCM nonce and output.
 type Keyring []Key
 
 // CurrentKeyID returns the prefix of every ciphertext that Encrypt returns.
 func (r Keyring) CurrentKeyID() []byte {
-	return r[0].computeID()
+	return r[0].ComputeID()
 }
 
 // Encrypt returns the ciphertext of plaintext. Decrypt needs the same associatedData.
@@ -27,7 +25,7 @@ func (r Keyring) Encrypt(plaintext, associatedData []byte) []byte {
 // Decrypt reverses Encrypt.
 func (r Keyring) Decrypt(ciphertext, associatedData []byte) ([]byte, error) {
 	for _, key := range r {
-		if sealed, found := bytes.CutPrefix(ciphertext, key.computeID()); found {
+		if sealed, found := bytes.CutPrefix(ciphertext, key.ComputeID()); found {
 			plaintext, err := key.newAEAD().Open(nil, nil, sealed, associatedData)
 			if err != nil {
 				return nil, fmt.Errorf("decrypt: %w", err)
@@ -36,10 +34,6 @@ func (r Keyring) Decrypt(ciphertext, associatedData []byte) ([]byte, error) {
 		}
 	}
 	return nil, errors.New("decrypt: the key of the ciphertext is not in ENCRYPTION_KEYS")
-}
-
-func (k *Key) computeID() []byte {
-	return k.Hash("key-id", "")[:keyIDLength]
 }
 
 // newAEAD cannot fail: a Key always has a valid AES key size.

@@ -27,13 +27,23 @@ func Generate(length int) string {
 	return string(code)
 }
 
+// FoldWidth returns input in half-width characters, with every kind of dash as a hyphen.
+func FoldWidth(input string) string {
+	return strings.Map(func(character rune) rune {
+		// A Japanese input method types the hyphen key as a prolonged sound mark or a minus sign.
+		if unicode.Is(unicode.Dash, character) || character == 'ー' {
+			return '-'
+		}
+		return character
+	}, width.Fold.String(input))
+}
+
 // Normalize returns input in half-width upper case, without spaces and hyphens.
 func Normalize(input string) string {
 	return strings.Map(func(character rune) rune {
-		// A Japanese input method types the hyphen key as a prolonged sound mark or a minus sign.
-		if unicode.IsSpace(character) || unicode.Is(unicode.Dash, character) || character == 'ー' {
+		if unicode.IsSpace(character) || character == '-' {
 			return -1
 		}
 		return unicode.ToUpper(character)
-	}, width.Fold.String(input))
+	}, FoldWidth(input))
 }

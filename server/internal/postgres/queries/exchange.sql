@@ -1,9 +1,6 @@
 -- name: ListActiveRewardOptions :many
 SELECT * FROM reward_options WHERE municipality = $1 AND active ORDER BY position, id;
 
--- name: GetExchangeOption :one
-SELECT * FROM reward_options WHERE id = $1;
-
 -- name: CreateExchange :exec
 INSERT INTO exchanges (id, profile_id, municipality, option_id, fiscal_year, units, points, status, created_at)
 VALUES (@id, @profile_id::uuid, @municipality, @option_id, @fiscal_year, @units, @points, 'requested', @now);

@@ -24,17 +24,11 @@ WHERE municipality = @municipality AND month BETWEEN @first_month AND @last_mont
 GROUP BY month
 ORDER BY month;
 
--- name: ListReportDistricts :many
-SELECT * FROM districts WHERE municipality = $1 ORDER BY position, id;
-
 -- name: ListPointLines :many
 SELECT line, (settled_on > make_date(fiscal_year + 1, 3, 31))::boolean AS is_late, sum(points)::bigint AS points
 FROM report_points
 WHERE municipality = @municipality AND month BETWEEN @first_month AND @last_month
 GROUP BY 1, 2;
-
--- name: ListReportOptions :many
-SELECT * FROM reward_options WHERE municipality = $1 ORDER BY position, id;
 
 -- name: ListRewardEvents :many
 SELECT option_id, event, (month < @first_month::date)::boolean AS is_earlier,

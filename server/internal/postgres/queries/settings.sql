@@ -30,10 +30,10 @@ UPDATE districts SET active = @active WHERE id = @id;
 -- name: SetDistrictPosition :exec
 UPDATE districts SET position = @position WHERE id = @id;
 
--- name: ListConfiguredRewardOptions :many
+-- name: ListRewardOptions :many
 SELECT * FROM reward_options WHERE municipality = $1 ORDER BY NOT active, position, id;
 
--- name: GetConfiguredRewardOption :one
+-- name: GetRewardOption :one
 SELECT * FROM reward_options WHERE id = $1;
 
 -- name: CreateRewardOption :exec
