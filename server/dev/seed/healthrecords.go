@@ -15,7 +15,8 @@ const healthHistoryDays = 150
 // loadHealthRecords gives each test login a slow weight loss, measured every one to three days.
 func (d *demo) loadHealthRecords(ctx context.Context) error {
 	for _, resident := range d.residents[:len(LoginNicknames)] {
-		currentWeightKg := 22.4 * math.Pow(resident.HeightCm/100, 2)
+		heightM := resident.HeightCm / 100
+		currentWeightKg := 22.4 * heightM * heightM
 		for daysAgo := healthHistoryDays; daysAgo > 0; daysAgo -= 1 + d.random.IntN(3) {
 			weightKg := currentWeightKg + 0.02*float64(daysAgo)
 			record := healthrecord.Record{

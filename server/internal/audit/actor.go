@@ -32,10 +32,15 @@ type Actor struct {
 	Municipality string
 }
 
-// Authorize refuses an actor who has no access to municipality. An empty
+// CanAccess reports whether the actor has access to municipality. An empty
 // municipality means the whole program, to which only an admin has access.
+func (a Actor) CanAccess(municipality string) bool {
+	return a.Role == Admin || (municipality != "" && a.Municipality == municipality)
+}
+
+// Authorize refuses an actor who has no access to municipality.
 func (a Actor) Authorize(municipality string) error {
-	if a.Role == Admin || (municipality != "" && a.Municipality == municipality) {
+	if a.CanAccess(municipality) {
 		return nil
 	}
 	return problem.New(problem.Forbidden, "staff of municipality %q have no access to municipality %q", a.Municipality, municipality)

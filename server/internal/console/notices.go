@@ -44,7 +44,7 @@ type noticeView struct {
 func newNoticeView(actor audit.Actor, counted notice.Counted) noticeView {
 	audience := notice.GetAudience(counted.Notice)
 	return noticeView{
-		Counted: counted, Audience: audience, CanChange: actor.Authorize(audience) == nil,
+		Counted: counted, Audience: audience, CanChange: actor.CanAccess(audience),
 		Excerpt: notice.FormatExcerpt(counted.Notice.Body), Body: notice.SplitBody(counted.Notice.Body),
 	}
 }

@@ -61,7 +61,7 @@ func (s *Service) reviewResident(ctx context.Context, actor audit.Actor, profile
 	if err != nil {
 		return nil, fmt.Errorf("get profile: %w", err)
 	}
-	if isRestricted := actor.Authorize(profile.Municipality) != nil; isRestricted {
+	if !actor.CanAccess(profile.Municipality) {
 		return &ResidentReview{Profile: profile, IsRestricted: true}, nil
 	}
 	review := &ResidentReview{Profile: profile, AccountAgeDays: int(exchange.CreatedAt.Sub(profile.CreatedAt).Hours() / 24)}

@@ -53,7 +53,7 @@ func (s *Service) findByNumber(ctx context.Context, actor audit.Actor, number st
 	if err != nil && !postgres.IsNoRows(err) {
 		return nil, err
 	}
-	if isVisible := err == nil && actor.Authorize(found.Municipality) == nil; isVisible {
+	if err == nil && actor.CanAccess(found.Municipality) {
 		return []db.Profile{found}, nil
 	}
 	return nil, nil

@@ -152,12 +152,6 @@
 .muted {
   color: var(--text-muted);
 }
-.text-success {
-  color: var(--success);
-}
-.text-danger {
-  color: var(--danger);
-}
 .center {
   text-align: center;
 }
