@@ -3,6 +3,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['src', 'dev'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/cleanup.ts'],
   testTimeout: 60_000,
   transform: { '^.+\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [

@@ -2,6 +2,7 @@ import { configure, render, screen, userEvent } from '@testing-library/react-nat
 
 import { App } from '../../src/App';
 import { createStandInViews } from '../standIns/views';
+import { addCleanup } from './cleanup';
 import type { TestPhone } from './testPhone';
 
 configure({ asyncUtilTimeout: 15_000 });
@@ -13,9 +14,10 @@ const initialMetrics = {
 
 /** Renders the whole app, so that a test reaches a screen the way a resident does. */
 export function renderApp({ services, phone }: TestPhone): void {
-  render(
+  const { unmount } = render(
     <App services={services} views={createStandInViews(phone)} initialMetrics={initialMetrics} />,
   );
+  addCleanup(unmount);
 }
 
 export async function press(

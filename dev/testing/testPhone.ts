@@ -5,10 +5,8 @@ import { startFakeBackend } from '../fakeBackend/server';
 import { createStandInDevice } from '../standIns/device';
 import { allPermissionsGranted, createPhone, type PhoneState } from '../standIns/phone';
 import { createObjectStorage } from '../standIns/storage';
+import { addCleanup } from './cleanup';
 import { createRegistration, startTime } from './sampleData';
-
-const cleanups: (() => void)[] = [];
-afterEach(() => cleanups.splice(0).forEach(cleanUp => cleanUp()));
 
 export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
 
@@ -50,7 +48,7 @@ export async function createTestPhone(overrides: Partial<PhoneState> = {}) {
     },
   };
   testPhone.setTime(startTime);
-  cleanups.push(() => {
+  addCleanup(() => {
     testPhone.services.session.stop();
     backend.close();
   });
