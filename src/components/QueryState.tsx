@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { isConnectionError } from '../api/errors';
 import { useFormatter } from '../hooks/clock';
 import { useErrorText } from '../hooks/errorText';
-import { useDeviceFlag } from '../hooks/services';
+import { useDeviceFlag, useServices } from '../hooks/services';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -52,14 +52,25 @@ export function QueryFallback({
 }
 
 /** Tells that cached data is shown because it cannot be refreshed. Renders nothing otherwise. */
-export function StaleDataBanner({ query }: { query: QueryResult }) {
+export function StaleDataBanner({
+  query,
+  updatedAt,
+}: {
+  query: QueryResult;
+  /** The server's time of the data, shown instead of the time of the fetch. */
+  updatedAt?: string;
+}) {
   const { t } = useTranslation();
+  const { clock } = useServices();
   const { formatInstant } = useFormatter();
   const isOnline = useDeviceFlag('isOnline');
   if (query.data === undefined || (isOnline && !query.error)) {
     return null;
   }
-  const time = formatInstant(query.dataUpdatedAt, 'dayMonthTime');
+  const time = formatInstant(
+    updatedAt ?? clock.convertSystemTime(query.dataUpdatedAt),
+    'dayMonthTime',
+  );
   return isOnline ? (
     <Banner icon={RefreshCw} message={t('stale.failed', { time })} onPress={query.refetch} />
   ) : (

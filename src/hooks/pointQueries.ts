@@ -3,7 +3,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { listPointHistory } from '../api/points';
 import { createPointsQuery } from '../lib/query/pointsQuery';
 import { queryRoots } from '../lib/query/roots';
-import { advanceSummary } from '../models/points';
+import { advanceSummary, markExpired } from '../models/points';
 import { useToday } from './clock';
 import { useAccount } from './services';
 
@@ -22,11 +22,13 @@ export function usePointsQuery() {
 
 export function usePointHistoryQuery(fiscalYear: number) {
   const { api } = useAccount();
+  const today = useToday();
   return useInfiniteQuery({
     queryKey: pointKeys.history(fiscalYear),
     queryFn: ({ pageParam }) => listPointHistory(api, fiscalYear, pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextBefore,
-    select: history => history.pages.flatMap(page => page.lines),
+    select: history =>
+      history.pages.flatMap(page => page.lines).map(line => markExpired(line, fiscalYear, today)),
   });
 }

@@ -37,6 +37,8 @@ export function createProgramClock(device: Pick<Device, 'now' | 'storage'>) {
     subscribe: store.subscribe,
     now,
     getUtcOffsetMinutes,
+    /** Converts a recent Date.now() value, such as a library's timestamp, to program time. */
+    convertSystemTime: (systemMs: number) => now() - (Date.now() - systemMs),
     getToday: () => toDate(now(), getUtcOffsetMinutes()),
 
     /** serverTime is RFC 3339 with the program zone's offset. */

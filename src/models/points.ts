@@ -44,3 +44,14 @@ export function advanceSummary(
     earlierYears: [expiredYear, ...summary.earlierYears],
   };
 }
+
+/** Returns a cached line of fiscalYear's history as it stands on `today`. */
+export function markExpired(
+  line: Schemas['PointHistoryLine'],
+  fiscalYear: number,
+  today: string,
+): Schemas['PointHistoryLine'] {
+  const isExpired =
+    fiscalYear < getFiscalYear(today) && line.status === 'confirmed' && line.amount > 0;
+  return isExpired ? { ...line, expired: true } : line;
+}

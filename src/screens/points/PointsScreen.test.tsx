@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createPointLine } from '../../../dev/fakeBackend/routes/points';
 import { press, renderApp } from '../../../dev/testing/renderApp';
@@ -24,4 +24,32 @@ test('offline with nothing cached, it asks for a connection', async () => {
   renderApp(testPhone);
   await press('Points', 'tab');
   expect(await screen.findByText('Connection needed')).toBeOnTheScreen();
+});
+
+/** Loads one confirmed entry, and then takes the phone offline. */
+async function openPointsThenGoOffline() {
+  const testPhone = await createRegisteredPhone();
+  testPhone
+    .getResident()
+    .pointLines.push(createPointLine({ date: '2027-01-14', kind: 'checkup', amount: 50 }));
+  renderApp(testPhone);
+  await press('Points', 'tab');
+  await screen.findByLabelText('Balance, fiscal year 2026: 50 points');
+  await screen.findByText('+50');
+  act(() => testPhone.phone.setState({ isOnline: false }));
+  return testPhone;
+}
+
+test("offline, it dates the cached balance by the program's clock", async () => {
+  await openPointsThenGoOffline();
+  expect(await screen.findByText(/saved on 15 January, 12:0\d/)).toBeOnTheScreen();
+});
+
+test('offline on 1 April, a cached entry is marked as expired', async () => {
+  const testPhone = await openPointsThenGoOffline();
+  act(() => testPhone.phone.setState({ isForeground: false }));
+  testPhone.setTime('2027-04-01T09:00:00+09:00');
+  act(() => testPhone.phone.setState({ isForeground: true }));
+  await press(/2026/, 'radio');
+  expect(await screen.findByText('Expired')).toBeOnTheScreen();
 });

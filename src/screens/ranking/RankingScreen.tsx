@@ -65,12 +65,7 @@ export function RankingScreen() {
         value={scope}
         onChange={setScope}
       />
-      <StaleDataBanner
-        query={{
-          ...query,
-          dataUpdatedAt: ranking?.updatedAt ? Date.parse(ranking.updatedAt) : query.dataUpdatedAt,
-        }}
-      />
+      <StaleDataBanner query={query} updatedAt={ranking?.updatedAt} />
       {ranking && <RankingBanners ranking={ranking} period={period} />}
       {!isPinned && ownBar}
     </View>
