@@ -2,26 +2,18 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { listActivity } from '../api/activity';
-import { queryRoots } from '../lib/query/roots';
+import { createActivityQuery } from '../lib/query/activityQuery';
 import { mergeActivity } from '../models/activity';
 import { useToday } from './clock';
 import { useProfile } from './profileQueries';
 import { useAccount } from './services';
-
-const activityKeys = {
-  range: (from: string, to: string) => [...queryRoots.activity, from, to] as const,
-};
 
 /** The days of an inclusive range: the larger of the server's and this phone's count for each. */
 export function useDailyActivity(from: string, to: string) {
   const { api, stepSync, pedometerCounter } = useAccount();
   const profile = useProfile();
   const today = useToday();
-  const query = useQuery({
-    queryKey: activityKeys.range(from, to),
-    queryFn: () => listActivity(api, from, to),
-  });
+  const query = useQuery(createActivityQuery(api, from, to));
   const queuedCounts = useStore(stepSync.log, log => log.queuedCounts);
   const liveSteps = useStore(pedometerCounter.tally, tally => tally.stepsByDate[today] ?? 0);
 

@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 
 import type { Schemas } from '../api/types';
 import { createNoticeListQuery, createNoticeQuery } from '../lib/query/noticeQueries';
+import { dropLaterPages } from '../lib/query/paging';
+import { queryRoots } from '../lib/query/roots';
 import { mergeNoticePages } from '../models/notices';
 import { useOutboxEntries } from './outbox';
 import { useAccount, useServices } from './services';
@@ -18,21 +20,8 @@ export function useNoticeList() {
 
 /** Drops the older pages on unmount, because every refetch for Home's bell would load them all. */
 export function useTrimNoticeListOnUnmount(): void {
-  const { api, queryClient } = useAccount();
-  useEffect(
-    () => () => {
-      const { queryKey } = createNoticeListQuery(api);
-      const { data, dataUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
-      if (data && data.pages.length > 1) {
-        const firstPage = {
-          pages: data.pages.slice(0, 1),
-          pageParams: data.pageParams.slice(0, 1),
-        };
-        queryClient.setQueryData(queryKey, firstPage, { updatedAt: dataUpdatedAt });
-      }
-    },
-    [api, queryClient],
-  );
+  const { queryClient } = useAccount();
+  useEffect(() => () => dropLaterPages(queryClient, queryRoots.notices), [queryClient]);
 }
 
 export function useNoticeQuery(noticeId: string) {

@@ -10,7 +10,9 @@ import { planWrite, type OutboxWrite } from './outbox/writes';
 import { isAllowed, type PermissionService } from './permissions';
 import type { ProgramClock } from './programClock';
 import { createPush } from './push/push';
+import { removeEndedWeeks } from './query/activityQuery';
 import { createQueryClient } from './query/client';
+import { dropLaterPages } from './query/paging';
 import { createQueryPersistence } from './query/persistence';
 import { createProfileQuery } from './query/profileQuery';
 import { createProfileStorage } from './scopedStorage';
@@ -109,6 +111,8 @@ export function createAccount(options: AccountOptions) {
         walkRecorder.load(),
         push.load(),
       ]);
+      removeEndedWeeks(queryClient, clock.getToday());
+      dropLaterPages(queryClient);
     },
     start() {
       stopFunctions = [

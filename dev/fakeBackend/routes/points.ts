@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Schemas } from '../../../src/api/types';
-import { computeStepPoints, getFiscalYear } from '../../../src/models/points';
+import { computeStepPoints, getFiscalYear, markExpired } from '../../../src/models/points';
 import type { FakeRoutes } from '../routeTypes';
 import type { FakeResident, FakeState } from '../state';
 
 type Line = Schemas['PointHistoryLine'];
+
+const datesPerPage = 30;
 
 export function createPointLine(
   fields: Pick<Line, 'date' | 'kind' | 'amount'> & Partial<Line>,
@@ -61,15 +63,17 @@ export const pointRoutes: FakeRoutes = {
 
   listPointHistory({ state, resident, query }) {
     const fiscalYear = Number(query.fiscalYear);
-    const isEarlierYear = fiscalYear < getFiscalYear(state.getToday());
+    const { before = '9999-12-31' } = query;
     const lines = listLines(state, resident).filter(
-      line => getFiscalYear(line.date) === fiscalYear,
+      line => getFiscalYear(line.date) === fiscalYear && line.date < before,
     );
+    const dates = [...new Set(lines.map(line => line.date))];
+    const nextBefore = dates.length > datesPerPage ? dates[datesPerPage - 1] : undefined;
     return {
-      lines: lines.map(line => ({
-        ...line,
-        expired: isEarlierYear && line.status === 'confirmed' && line.amount > 0,
-      })),
+      lines: lines
+        .filter(line => line.date >= (nextBefore ?? ''))
+        .map(line => markExpired(line, fiscalYear, state.getToday())),
+      nextBefore,
     };
   },
 };

@@ -5,12 +5,12 @@ import { FlatList, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { Button } from '../../components/Button';
 import { CardSlice } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { StackFrame } from '../../components/layout/StackScreen';
 import { ListRow } from '../../components/ListRow';
 import { QueryFallback, StaleDataBanner } from '../../components/QueryState';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
 import { useFormatter } from '../../hooks/clock';
 import { useMallName } from '../../hooks/mallQueries';
 import { useRefreshControl } from '../../hooks/refreshControl';
@@ -19,7 +19,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { formatKilometers } from './formatTotals';
 
 export function WalkHistoryScreen({ navigation }: ScreenProps<'WalkHistory'>) {
-  const { t } = useTranslation(['walks', 'common']);
+  const { t } = useTranslation('walks');
   const { formatInstant } = useFormatter();
   const getMallName = useMallName();
   const { query, walks } = useWalkHistory();
@@ -70,14 +70,7 @@ export function WalkHistoryScreen({ navigation }: ScreenProps<'WalkHistory'>) {
           message={t('history.empty.message')}
         />
       )}
-      {query.hasNextPage && (
-        <Button
-          label={t('common:showMore')}
-          variant="surface"
-          isPending={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <ShowMoreButton query={query} />
     </View>
   );
   return (
