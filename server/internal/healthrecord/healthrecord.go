@@ -12,17 +12,19 @@ import (
 	"sanpoint.app/server/internal/calendar"
 	"sanpoint.app/server/internal/postgres"
 	"sanpoint.app/server/internal/postgres/db"
+	"sanpoint.app/server/internal/ratelimit"
 )
 
 // Service lists, saves and deletes health records.
 type Service struct {
 	database *postgres.Database
 	clock    calendar.Clock
+	limiter  *ratelimit.Limiter
 }
 
 // NewService returns a Service.
-func NewService(database *postgres.Database, clock calendar.Clock) *Service {
-	return &Service{database: database, clock: clock}
+func NewService(database *postgres.Database, clock calendar.Clock, limiter *ratelimit.Limiter) *Service {
+	return &Service{database: database, clock: clock, limiter: limiter}
 }
 
 // List returns the records in the inclusive range, by date and then in order of arrival.

@@ -3,6 +3,7 @@ package healthrecord
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -11,10 +12,14 @@ import (
 	"sanpoint.app/server/internal/postgres/db"
 	"sanpoint.app/server/internal/problem"
 	"sanpoint.app/server/internal/profile"
+	"sanpoint.app/server/internal/ratelimit"
 )
 
 // maxRecordsPerDate bounds the size of a List result.
 const maxRecordsPerDate = 20
+
+// deletionRule bounds the tombstones that one account can create. The app retries a refused deletion later.
+var deletionRule = ratelimit.Rule{Name: "health record deletion", MaxAttempts: 300, Window: time.Hour}
 
 // Save stores record, unless it was deleted or a revision at least as high is
 // stored. An unknown ID is created at any revision, so an edit may overtake its creation.
@@ -43,6 +48,9 @@ func (s *Service) Save(ctx context.Context, profileID uuid.UUID, record Record) 
 // Delete removes the record for good. An unknown ID also gets a tombstone,
 // because its creation may still be in transit.
 func (s *Service) Delete(ctx context.Context, profileID, recordID uuid.UUID) error {
+	if err := s.limiter.Consume(ctx, deletionRule, profileID.String()); err != nil {
+		return err
+	}
 	return s.changeRecords(ctx, profileID, func(tx postgres.Tx, _ float64) error {
 		return tx.DeleteHealthRecord(ctx, db.DeleteHealthRecordParams{ProfileID: profileID, ID: recordID})
 	})

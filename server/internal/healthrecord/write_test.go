@@ -161,3 +161,13 @@ func TestTodayStartsAtMidnightInProgramTimeZone(t *testing.T) {
 	r.SetTime("2027-01-15T15:01:00Z")
 	assert.NoError(t, r.HealthRecord.Save(t.Context(), r.id, newWeightRecord("2027-01-16", 62)))
 }
+
+func TestDeletionsAreRateLimited(t *testing.T) {
+	t.Parallel()
+	f := testkit.New(t)
+	profileID := f.RegisterResident("A").Profile.ID
+	for range 300 {
+		require.NoError(t, f.HealthRecord.Delete(t.Context(), profileID, uuid.New()))
+	}
+	assert.Equal(t, problem.RateLimited, problem.CodeOf(f.HealthRecord.Delete(t.Context(), profileID, uuid.New())))
+}

@@ -81,7 +81,7 @@ func New(dependencies Dependencies) *Services {
 		Checkup:      checkup.NewService(database, clock),
 		Event:        event.NewService(database, clock, limiter, settings.HashKey),
 		Images:       images.NewService(database, clock, dependencies.Files, dependencies.Logger),
-		HealthRecord: healthrecord.NewService(database, clock),
+		HealthRecord: healthrecord.NewService(database, clock, limiter),
 		Exchange:     exchanges,
 		Ledger:       ledger.NewService(database, clock),
 		Limiter:      limiter,
