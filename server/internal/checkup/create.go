@@ -79,7 +79,7 @@ func (s *Service) insertAll(ctx context.Context, actor audit.Actor, action strin
 	})
 	return s.database.InTx(ctx, func(tx postgres.Tx) error {
 		for _, candidate := range inLockOrder {
-			created, err := insert(ctx, tx, candidate, s.clock.Now())
+			created, err := insertCheckup(ctx, tx, candidate, s.clock.Now())
 			if err != nil {
 				return err
 			}
@@ -91,7 +91,7 @@ func (s *Service) insertAll(ctx context.Context, actor audit.Actor, action strin
 	})
 }
 
-func insert(ctx context.Context, tx postgres.Tx, candidate Candidate, now time.Time) (db.Checkup, error) {
+func insertCheckup(ctx context.Context, tx postgres.Tx, candidate Candidate, now time.Time) (db.Checkup, error) {
 	resident, checkupID := candidate.Resident, postgres.NewID()
 	account, err := ledger.Lock(ctx, tx, resident.ID, now)
 	if err != nil {

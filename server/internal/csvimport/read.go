@@ -48,7 +48,7 @@ type Row struct {
 
 // Read returns the data rows of file. A fault in the file's content is an Errors.
 func Read(file io.Reader, fileEncoding Encoding, columns []Column) ([]Row, error) {
-	text, err := decode(file, fileEncoding)
+	text, err := decodeText(file, fileEncoding)
 	if err != nil {
 		return nil, err
 	}
@@ -80,7 +80,7 @@ func Read(file io.Reader, fileEncoding Encoding, columns []Column) ([]Row, error
 
 var lineEndingReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 
-func decode(file io.Reader, fileEncoding Encoding) (string, error) {
+func decodeText(file io.Reader, fileEncoding Encoding) (string, error) {
 	content, err := io.ReadAll(io.LimitReader(file, MaxFileBytes+1))
 	if err != nil {
 		return "", fmt.Errorf("read CSV file: %w", err)

@@ -23,15 +23,15 @@ func CancelOpen(ctx context.Context, tx postgres.Tx, account ledger.Account, now
 		if exchange.FiscalYear < calendar.FiscalYear(now) {
 			continue
 		}
-		if err := refund(ctx, account, exchange); err != nil {
+		if err := refundExchange(ctx, account, exchange); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-// refund reverses the deduction in the exchange's own fiscal year and municipality.
-func refund(ctx context.Context, account ledger.Account, exchange db.Exchange) error {
+// refundExchange reverses the deduction in the exchange's own fiscal year and municipality.
+func refundExchange(ctx context.Context, account ledger.Account, exchange db.Exchange) error {
 	_, err := account.Append(ctx, ledger.Entry{
 		Kind: ledger.KindExchange, Amount: exchange.Points, RefID: &exchange.ID,
 		FiscalYear: exchange.FiscalYear, Municipality: exchange.Municipality,

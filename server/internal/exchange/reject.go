@@ -36,7 +36,7 @@ func (s *Service) Reject(ctx context.Context, actor audit.Actor, exchangeID uuid
 		if action.exchange.FiscalYear < calendar.FiscalYear(action.now) && !rejection.AcceptsExpiredRefund {
 			return ErrRefundExpired
 		}
-		if err := refund(ctx, action.account, action.exchange); err != nil {
+		if err := refundExchange(ctx, action.account, action.exchange); err != nil {
 			return err
 		}
 		return action.publish(ctx, "exchange.reject", notify.ExchangeRejected)

@@ -43,7 +43,7 @@ func (s *Service) Create(ctx context.Context, request Request) (created Exchange
 		exchangeID, err := idempotency.Run(ctx, tx, idempotency.Request{
 			ProfileID: request.ProfileID, Key: request.IdempotencyKey,
 			Fingerprint: fmt.Sprintf("exchange %s %d", request.OptionID, request.Units),
-		}, func() (uuid.UUID, error) { return create(ctx, tx, account, request, now) })
+		}, func() (uuid.UUID, error) { return createExchange(ctx, tx, account, request, now) })
 		if err != nil {
 			return err
 		}
@@ -53,7 +53,7 @@ func (s *Service) Create(ctx context.Context, request Request) (created Exchange
 	return created, err
 }
 
-func create(ctx context.Context, tx postgres.Tx, account ledger.Account, request Request, now time.Time) (uuid.UUID, error) {
+func createExchange(ctx context.Context, tx postgres.Tx, account ledger.Account, request Request, now time.Time) (uuid.UUID, error) {
 	if err := account.RequireActive(); err != nil {
 		return uuid.Nil, err
 	}

@@ -43,7 +43,7 @@ type File struct {
 // Call it outside a transaction.
 func (s *Service) Save(ctx context.Context, upload []byte) (uuid.UUID, error) {
 	s.decodeMutex.Lock()
-	content, err := normalize(upload)
+	content, err := normalizeImage(upload)
 	s.decodeMutex.Unlock()
 	if err != nil {
 		return uuid.Nil, err

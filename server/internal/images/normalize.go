@@ -35,9 +35,9 @@ var (
 	ErrTooManyPixels   = problem.InvalidField(FieldName, "image_too_many_pixels", "image must have at most %d pixels", MaxPixels)
 )
 
-// normalize re-encodes original as an upright JPEG of at most maxStoredSide
+// normalizeImage re-encodes original as an upright JPEG of at most maxStoredSide
 // pixels a side. That drops its metadata, such as where a photo was taken.
-func normalize(original []byte) ([]byte, error) {
+func normalizeImage(original []byte) ([]byte, error) {
 	if err := checkLimits(original); err != nil {
 		return nil, err
 	}

@@ -48,7 +48,7 @@ func (s *Service) applyChange(ctx context.Context, actor audit.Actor, id uuid.UU
 		case wasPublished:
 			return notify.Publish(ctx, tx, notify.Message{Type: notify.NoticesChanged, Municipality: GetAudience(notice), ID: id})
 		case notice.Status == StatusPublished:
-			return announce(ctx, tx, notice)
+			return announceNotice(ctx, tx, notice)
 		default:
 			return nil
 		}
@@ -76,7 +76,7 @@ func newAuditEntry(action string, notice db.Notice) audit.Entry {
 	return audit.Entry{Action: action, Municipality: GetAudience(notice), TargetID: notice.ID.String(), Detail: notice.Title}
 }
 
-func announce(ctx context.Context, tx postgres.Tx, notice db.Notice) error {
+func announceNotice(ctx context.Context, tx postgres.Tx, notice db.Notice) error {
 	return notify.Publish(ctx, tx, notify.Message{
 		Type: notify.NoticePublished, Municipality: GetAudience(notice), ID: notice.ID,
 		Notification: &notify.Text{Title: notice.Title, Body: FormatExcerpt(notice.Body)},

@@ -73,7 +73,7 @@ func (s *Service) PublishDue(ctx context.Context) error {
 			return fmt.Errorf("publish due notices: %w", err)
 		}
 		for _, notice := range published {
-			if err := announce(ctx, tx, notice); err != nil {
+			if err := announceNotice(ctx, tx, notice); err != nil {
 				return err
 			}
 		}
