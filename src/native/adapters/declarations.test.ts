@@ -46,7 +46,7 @@ test.each(listMatches(permissionSource, /IOS\.(\w+)/g))('iOS declares %s', permi
   expect(infoPlist).toContain(`<key>${iosDeclarations[permission]?.usageKey}</key>`);
 });
 
-test.each(listMatches(infoPlist, /(NS\w+UsageDescription)/g))(
+test.each(listMatches(infoPlist, /(NS\w+UsageDescription)</g))(
   '%s has a Japanese text',
   usageKey => {
     expect(readFile('ios/Sanpoint/ja.lproj/InfoPlist.strings')).toContain(`"${usageKey}" = `);
@@ -61,3 +61,18 @@ test.each(readdirSync('src/assets/fonts').filter(name => name.endsWith('.ttf')))
     expect(readFile('ios/Sanpoint.xcodeproj/project.pbxproj')).toContain(`${font} in Resources`);
   },
 );
+
+test.each(readdirSync('ios/Sanpoint').filter(name => /\.(swift|mm)$/.test(name)))(
+  'the Xcode project compiles %s',
+  source => {
+    expect(readFile('ios/Sanpoint.xcodeproj/project.pbxproj')).toContain(`${source} in Sources`);
+  },
+);
+
+// Autolinking skips indirect dependencies, and `pod install` requires equal versions of these two.
+test("HealthKit's core package is a direct dependency at the library's version", () => {
+  const { dependencies } = JSON.parse(readFile('package.json'));
+  expect(dependencies['@react-native-healthkit/core']).toBe(
+    dependencies['@kingstinct/react-native-healthkit'],
+  );
+});
