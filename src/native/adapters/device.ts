@@ -1,7 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { Platform } from 'react-native';
-import { getVersion, hasSystemFeatureSync, isTablet } from 'react-native-device-info';
+import { getVersion } from 'react-native-device-info';
 import { getLocales } from 'react-native-localize';
 
 import { createWebSocketGateway } from '../../lib/push/webSocketGateway';
@@ -17,6 +17,7 @@ import { createNotifier } from './notifier';
 import { createPedometer } from './pedometer';
 import { permissions } from './permissions';
 import { secureStorage } from './secureStorage';
+import { detectTablet } from './tablet';
 
 function createStorage(): KeyValueStorage {
   const storage = createAsyncStorage('sanpoint');
@@ -37,8 +38,7 @@ export function createDevice(): Device {
     platform: isIos ? 'ios' : 'android',
     appVersion: getVersion(),
     serverUrl,
-    // Android calls an unfolded foldable phone a tablet; its hinge tells it apart.
-    isTablet: isTablet() && !hasSystemFeatureSync('android.hardware.sensor.hinge_angle'),
+    isTablet: detectTablet(),
     getLanguageTag: () => getLocales()[0]?.languageTag ?? 'ja',
     now: Date.now,
 
