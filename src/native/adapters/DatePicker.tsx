@@ -1,6 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -10,30 +10,48 @@ import { useTheme } from '../../themes/ThemeProvider';
 import type { DatePickerProps } from '../views';
 
 /** The picker works in the phone's own zone, so dates go in and out as local dates. */
-export function DatePicker({ value, maximumDate, language, onSelect, onDismiss }: DatePickerProps) {
+function toPickerProps(date: string, maximumDate: string, onChange: (date: string) => void) {
+  return {
+    mode: 'date',
+    value: dayjs(date).toDate(),
+    maximumDate: dayjs(maximumDate).endOf('day').toDate(),
+    onValueChange: (_event: unknown, chosen: Date) => onChange(dayjs(chosen).format('YYYY-MM-DD')),
+  } as const;
+}
+
+/** Opens once: the library's component resets the chosen day whenever its parent renders. */
+function AndroidDateDialog({ value, maximumDate, onSelect, onDismiss }: DatePickerProps) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({ ...toPickerProps(value, maximumDate, onSelect), onDismiss }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => {
+      void DateTimePickerAndroid.dismiss('date');
+    };
+  }, []);
+  return null;
+}
+
+/** Selects on Done, because the calendar also reports a change for each turn of its month wheel. */
+function IosDateSheet({ value, maximumDate, language, onSelect, onDismiss }: DatePickerProps) {
   const { t } = useTranslation();
   const { scheme, colors } = useTheme();
-  const localValue = useMemo(() => dayjs(value).toDate(), [value]);
-  const pickerProps = {
-    mode: 'date',
-    value: localValue,
-    maximumDate: dayjs(maximumDate).endOf('day').toDate(),
-    onValueChange: (_event: unknown, date: Date) => onSelect(dayjs(date).format('YYYY-MM-DD')),
-  } as const;
-
-  if (Platform.OS === 'android') {
-    return <DateTimePicker {...pickerProps} onDismiss={onDismiss} />;
-  }
+  const [draftDate, setDraftDate] = useState(value);
   return (
     <Sheet isVisible title={t('chooseDate')} onClose={onDismiss}>
       <DateTimePicker
-        {...pickerProps}
+        {...toPickerProps(draftDate, maximumDate, setDraftDate)}
         display="inline"
         locale={language}
         themeVariant={scheme}
         accentColor={colors.primary}
       />
-      <Button label={t('close')} variant="secondary" onPress={onDismiss} />
+      <Button label={t('done')} onPress={() => onSelect(draftDate)} />
     </Sheet>
   );
+}
+
+export function DatePicker(props: DatePickerProps) {
+  return Platform.OS === 'android' ? <AndroidDateDialog {...props} /> : <IosDateSheet {...props} />;
 }
