@@ -24,17 +24,22 @@ export function isAllowed(status: PermissionStatus | undefined): boolean {
 /** The status of every permission. A status is undefined until its first check. */
 export function createPermissionService({ permissions, healthStore, storage }: Device) {
   const store = createStore<Partial<Record<PermissionName, PermissionStatus>>>(() => ({}));
-  // Android cannot tell "denied" from "not asked", so the app remembers what it asked.
-  const asked = createStoredValue<Partial<Record<PermissionName, true>>>(
+  // Android cannot tell "denied" from "not asked", so the app remembers each prompt that left
+  // a permission undetermined. A one-time grant that has expired can be requested again.
+  const refused = createStoredValue<Partial<Record<PermissionName, boolean>>>(
     storage,
-    'asked-permissions',
+    'refused-permissions',
     {},
   );
 
+  function checkStatus(name: PermissionName): Promise<PermissionStatus> {
+    return name === 'health' ? healthStore.checkAccess() : permissions.check(name);
+  }
+
   async function refreshOne(name: PermissionName) {
-    const status = await (name === 'health' ? healthStore.checkAccess() : permissions.check(name));
+    const status = await checkStatus(name);
     store.setState({
-      [name]: status === 'undetermined' && asked.getState()[name] ? 'denied' : status,
+      [name]: status === 'undetermined' && refused.getState()[name] ? 'denied' : status,
     });
   }
 
@@ -45,12 +50,12 @@ export function createPermissionService({ permissions, healthStore, storage }: D
 
   return {
     store,
-    load: asked.load,
+    load: refused.load,
     refresh,
     /** Shows the system prompt and returns the resulting status. */
     async request(name: PermissionName): Promise<PermissionStatus | undefined> {
       await (name === 'health' ? healthStore.requestAccess() : permissions.request(name));
-      await asked.update({ [name]: true });
+      await refused.update({ [name]: (await checkStatus(name)) === 'undetermined' });
       await refresh();
       return store.getState()[name];
     },
