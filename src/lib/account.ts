@@ -47,7 +47,7 @@ export function createAccount(options: AccountOptions) {
   const getProfile = () => queryClient.ensureQueryData(createProfileQuery(api));
   const outbox = createOutbox({ api, storage, onSent: handleSentWrite });
   const exchangeRequest = createExchangeRequest(api, storage, queryClient);
-  const pedometerCounter = createPedometerCounter(device.pedometer, clock, storage);
+  const pedometerCounter = createPedometerCounter(device, clock, storage);
   const stepSync = createStepSync({
     healthStore: device.healthStore,
     pedometerCounter,

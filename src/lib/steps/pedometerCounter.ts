@@ -1,6 +1,6 @@
 import type { Schemas } from '../../api/types';
 import { addReading, emptyTally } from '../../models/pedometerTally';
-import type { Pedometer } from '../../native/pedometer';
+import type { Device } from '../../native/device';
 import type { KeyValueStorage } from '../../native/storage';
 import { createStoredValue } from '../../stores/storedValue';
 import type { ProgramClock } from '../programClock';
@@ -11,7 +11,7 @@ export type PedometerCounter = ReturnType<typeof createPedometerCounter>;
 
 /** Turns the motion sensor's running total into steps per date. */
 export function createPedometerCounter(
-  pedometer: Pedometer,
+  { pedometer, platform, isForeground }: Pick<Device, 'pedometer' | 'platform' | 'isForeground'>,
   clock: ProgramClock,
   storage: KeyValueStorage,
 ) {
@@ -32,20 +32,29 @@ export function createPedometerCounter(
     });
   }
 
+  async function takeReading(): Promise<void> {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let stopObserving: (() => void) | undefined;
+    await new Promise<void>(resolve => {
+      timer = setTimeout(resolve, firstReadingTimeoutMs);
+      stopObserving = observe(resolve);
+    });
+    clearTimeout(timer);
+    stopObserving?.();
+  }
+
   return {
     tally,
     observe,
 
     /** Takes one reading, which catches up with the steps since the app last ran. */
     async sample(): Promise<void> {
-      let timer: ReturnType<typeof setTimeout> | undefined;
-      let stopObserving: (() => void) | undefined;
-      await new Promise<void>(resolve => {
-        timer = setTimeout(resolve, firstReadingTimeoutMs);
-        stopObserving = observe(resolve);
-      });
-      clearTimeout(timer);
-      stopObserving?.();
+      const firstReading = takeReading();
+      // In the background Android may withhold readings and also stops timers, so the wait could
+      // last until the app is opened. A reading that does arrive is counted by the next sync.
+      if (platform === 'ios' || isForeground.get()) {
+        await firstReading;
+      }
     },
 
     getCount(
