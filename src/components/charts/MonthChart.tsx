@@ -56,7 +56,8 @@ export function MonthChart({
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, role="slider" sets no adjustable trait, so VoiceOver could not change the day.
+      accessibilityRole="adjustable"
       aria-label={summary}
       aria-valuemin={1}
       aria-valuemax={dayCount}

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/announcement';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
@@ -17,6 +18,7 @@ export function getControlClassName(error: string | undefined, isFocused = false
 }
 
 export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
   return (
     <View accessible role="alert" className="flex-row items-center gap-1.5">
       <Icon glyph={CircleAlert} color="danger" size={18} />

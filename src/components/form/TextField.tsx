@@ -11,7 +11,7 @@ interface TextFieldProps extends FieldProps, TextInputProps {
 }
 
 export function TextField({ label, hint, error, unit, onBlur, ...inputProps }: TextFieldProps) {
-  const { colors } = useTheme();
+  const { scheme, colors } = useTheme();
   const font = useFont('regular');
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -19,9 +19,11 @@ export function TextField({ label, hint, error, unit, onBlur, ...inputProps }: T
       <View className={getControlClassName(error, isFocused)}>
         <TextInput
           aria-label={label}
-          className="min-w-0 flex-1 py-3 text-heading text-text"
+          // No line height: on iOS it pushes the text of an input off center.
+          className="min-w-0 flex-1 py-3 text-[1.125rem] text-text"
           style={font}
           maxFontSizeMultiplier={2}
+          keyboardAppearance={scheme}
           placeholderTextColor={colors.textMuted}
           // iOS number pads have no return key; this adds a Done button above them.
           returnKeyType="done"

@@ -51,7 +51,7 @@ test('saving a blood pressure opens its graph', async () => {
   await typeText('Systolic', '118');
   await typeText('Diastolic', '76');
   await press('Save');
-  expect(await screen.findByRole('slider', { name: /118\/76 mmHg/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('adjustable', { name: /118\/76 mmHg/ })).toBeOnTheScreen();
 });
 
 test('going back with typed input asks first', async () => {

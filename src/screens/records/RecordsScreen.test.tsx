@@ -10,7 +10,8 @@ const januaryWeights = [
   { date: '2027-01-12', weightKg: 64.8 },
 ];
 
-const findGraph = (name: string) => screen.findByRole('slider', { name: new RegExp(`^${name}`) });
+const findGraph = (name: string) =>
+  screen.findByRole('adjustable', { name: new RegExp(`^${name}`) });
 
 test('an empty month says so', async () => {
   await openRecords();
