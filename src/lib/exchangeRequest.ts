@@ -8,6 +8,8 @@ import { createIdempotentRequest } from './idempotentRequest';
 import { queryRoots } from './query/roots';
 
 export const pendingExchangeKey = 'pending-exchange';
+/** Stored while no exchange is known to wait for staff, so that opening the app need not list them. */
+export const exchangesSettledKey = 'exchanges-settled';
 
 const staleQueries = [queryRoots.points, queryRoots.exchanges, queryRoots.rewardOptions];
 
@@ -18,6 +20,7 @@ export function createExchangeRequest(
   queryClient: QueryClient,
 ) {
   async function send(body: Schemas['ExchangeRequest'], idempotencyKey: string) {
+    await storage.removeItem(exchangesSettledKey);
     try {
       return await createExchange(api, body, idempotencyKey);
     } finally {

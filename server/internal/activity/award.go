@@ -44,8 +44,15 @@ func (s *Service) awardDate(ctx context.Context, date, now time.Time) error {
 		if err != nil || len(profileIDs) == 0 {
 			return err
 		}
-		if err := s.awardBatch(ctx, date, profileIDs, now); err != nil {
+		start := time.Now()
+		if err := s.awardBatch(ctx, date, profileIDs, now); err != nil || len(profileIDs) < awardBatchSize {
 			return err
+		}
+		// Resting as long as the batch took leaves half of the job's CPU time to requests.
+		select {
+		case <-ctx.Done():
+			return ctx.Err()
+		case <-time.After(time.Since(start)):
 		}
 		afterProfileID = profileIDs[len(profileIDs)-1]
 	}

@@ -44,12 +44,10 @@ func (s *Service) ListPublished(ctx context.Context, resident db.Profile, afterI
 	if err != nil {
 		return Page{}, fmt.Errorf("list published notices: %w", err)
 	}
-	unreadCount, err := s.database.CountUnreadNotices(ctx, db.CountUnreadNoticesParams{
-		ProfileID: resident.ID, Municipality: resident.Municipality, UnreadSince: unreadSince,
-	})
-	if err != nil {
-		return Page{}, fmt.Errorf("count unread notices: %w", err)
+	if len(notices) == 0 {
+		return Page{}, nil
 	}
+	unreadCount := notices[0].UnreadCount
 	if len(notices) <= PageSize {
 		return Page{Notices: notices, UnreadCount: unreadCount}, nil
 	}

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 
 	"sanpoint.app/server/internal/postgres/db"
 )
@@ -37,8 +38,10 @@ func Open(ctx context.Context, databaseURL string, maxConnections int32) (*Datab
 	if config.ConnConfig.ConnectTimeout == 0 {
 		config.ConnConfig.ConnectTimeout = defaultConnectTimeout
 	}
-	// On a table without statistics, JIT compilation adds tens of milliseconds to a simple read.
 	config.AfterConnect = func(ctx context.Context, connection *pgx.Conn) error {
+		// Without this codec, every UUID is converted through its text form.
+		pgxuuid.Register(connection.TypeMap())
+		// On a table without statistics, JIT compilation adds tens of milliseconds to a simple read.
 		_, err := connection.Exec(ctx, "SET jit = off")
 		return err
 	}

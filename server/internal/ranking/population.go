@@ -3,6 +3,7 @@ package ranking
 import (
 	"bytes"
 	"cmp"
+	"maps"
 	"slices"
 	"time"
 
@@ -26,20 +27,10 @@ type population struct {
 }
 
 type walker struct {
-	profileID                         uuid.UUID
-	todaySteps, weekSteps, monthSteps int
-	cohortIndex                       int
-}
-
-func (w *walker) getSteps(period Period) int {
-	switch period {
-	case Today:
-		return w.todaySteps
-	case Week:
-		return w.weekSteps
-	default:
-		return w.monthSteps
-	}
+	profileID uuid.UUID
+	// steps is indexed like periods.
+	steps       [3]int32
+	cohortIndex int32
 }
 
 func newPopulation(cohorts []db.ListRankingCohortsRow, now time.Time) population {
@@ -55,8 +46,8 @@ func newPopulation(cohorts []db.ListRankingCohortsRow, now time.Time) population
 		})
 		for index, profileID := range cohort.ProfileIds {
 			p.walkers = append(p.walkers, walker{
-				profileID: profileID, cohortIndex: cohortIndex,
-				todaySteps: cohort.TodaySteps[index], weekSteps: cohort.WeekSteps[index], monthSteps: cohort.MonthSteps[index],
+				profileID: profileID, cohortIndex: int32(cohortIndex),
+				steps: [3]int32{int32(cohort.TodaySteps[index]), int32(cohort.WeekSteps[index]), int32(cohort.MonthSteps[index])},
 			})
 		}
 	}
@@ -65,37 +56,51 @@ func newPopulation(cohorts []db.ListRankingCohortsRow, now time.Time) population
 
 // sortBySteps puts ties in ID order, so they do not swap places between snapshots.
 func (p population) sortBySteps(period Period) {
+	periodIndex := slices.Index(periods, period)
 	slices.SortFunc(p.walkers, func(a, b walker) int {
-		if order := cmp.Compare(b.getSteps(period), a.getSteps(period)); order != 0 {
+		if order := cmp.Compare(b.steps[periodIndex], a.steps[periodIndex]); order != 0 {
 			return order
 		}
 		return bytes.Compare(a.profileID[:], b.profileID[:])
 	})
 }
 
-// buildGroups distributes the walkers, already sorted for period, to the groups of scope.
-func (p population) buildGroups(scope Scope, period Period) ([]db.CreateRankingGroupsParams, []db.CreateRankingPositionsParams) {
-	groupKeys := make([]string, len(p.cohorts))
-	for index, cohort := range p.cohorts {
-		groupKeys[index] = cohort.getGroupKey(scope)
-	}
-	stepsByGroup := map[string][]int{}
-	leaderIDsByGroup := map[string][]uuid.UUID{}
-	for _, next := range p.walkers {
-		key, steps := groupKeys[next.cohortIndex], next.getSteps(period)
-		if key == "" || steps == 0 {
-			continue
-		}
-		stepsByGroup[key] = append(stepsByGroup[key], steps)
-		if len(leaderIDsByGroup[key]) < leaderCount {
-			leaderIDsByGroup[key] = append(leaderIDsByGroup[key], next.profileID)
-		}
-	}
+// group is the walkers of one group, most steps first.
+type group struct {
+	steps     []int
+	leaderIDs []uuid.UUID
+}
 
+// distributeWalkers puts the walkers, already sorted for period, into the groups of scope, by group key.
+func (p population) distributeWalkers(scope Scope, period Period) map[string]*group {
+	groupsByKey := map[string]*group{}
+	groupsByCohort := make([]*group, len(p.cohorts))
+	for index, cohort := range p.cohorts {
+		key := cohort.getGroupKey(scope)
+		groupsByKey[key] = cmp.Or(groupsByKey[key], &group{})
+		groupsByCohort[index] = groupsByKey[key]
+	}
+	periodIndex := slices.Index(periods, period)
+	for _, next := range p.walkers {
+		if next.steps[periodIndex] == 0 {
+			break
+		}
+		members := groupsByCohort[next.cohortIndex]
+		members.steps = append(members.steps, int(next.steps[periodIndex]))
+		if len(members.leaderIDs) < leaderCount {
+			members.leaderIDs = append(members.leaderIDs, next.profileID)
+		}
+	}
+	maps.DeleteFunc(groupsByKey, func(key string, members *group) bool { return key == "" || len(members.steps) == 0 })
+	return groupsByKey
+}
+
+// buildGroups returns the rows that store the groups of scope. The walkers must be sorted for period.
+func (p population) buildGroups(scope Scope, period Period) ([]db.CreateRankingGroupsParams, []db.CreateRankingPositionsParams) {
 	var groups []db.CreateRankingGroupsParams
 	var positions []db.CreateRankingPositionsParams
-	for key, steps := range stepsByGroup {
-		leaderIDs := leaderIDsByGroup[key]
+	for key, members := range p.distributeWalkers(scope, period) {
+		steps, leaderIDs := members.steps, members.leaderIDs
 		groups = append(groups, db.CreateRankingGroupsParams{
 			Period: string(period), GroupKey: key, ParticipantCount: len(steps), LeaderIds: leaderIDs, LeaderSteps: steps[:len(leaderIDs)],
 		})

@@ -26,9 +26,10 @@ func (p population) buildTotals() []db.CreateRankingTotalsParams {
 		row := &rows[bucket]
 		row.Bucket = bucket
 		row.ProfileIds = append(row.ProfileIds, next.profileID)
-		row.TodaySteps = append(row.TodaySteps, next.todaySteps)
-		row.WeekSteps = append(row.WeekSteps, next.weekSteps)
-		row.MonthSteps = append(row.MonthSteps, next.monthSteps)
+		today, week, month := next.steps[0], next.steps[1], next.steps[2]
+		row.TodaySteps = append(row.TodaySteps, int(today))
+		row.WeekSteps = append(row.WeekSteps, int(week))
+		row.MonthSteps = append(row.MonthSteps, int(month))
 	}
 	return slices.DeleteFunc(rows, func(row db.CreateRankingTotalsParams) bool { return len(row.ProfileIds) == 0 })
 }

@@ -149,3 +149,11 @@ test('a background fetch uploads new steps', async () => {
   await runBackgroundTask(testPhone.services);
   expect(testPhone.getResident().days).toMatchObject([{ steps: 4200 }]);
 });
+
+test('a catch-up lists no exchanges once none is waiting', async () => {
+  const testPhone = await createRegisteredPhone();
+  await testPhone.getAccount().push.catchUp();
+  testPhone.backend.requestLog.length = 0;
+  await testPhone.getAccount().push.catchUp();
+  expect(testPhone.backend.requestLog).not.toContain('GET /exchanges');
+});

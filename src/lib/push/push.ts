@@ -8,6 +8,7 @@ import { getProfile } from '../../api/profile';
 import type { Schemas } from '../../api/types';
 import type { Device } from '../../native/device';
 import type { KeyValueStorage } from '../../native/storage';
+import { exchangesSettledKey } from '../exchangeRequest';
 import type { PermissionService } from '../permissions';
 import type { ProgramClock } from '../programClock';
 import { createNoticeListQuery, updateOfflineNotices } from '../query/noticeQueries';
@@ -57,7 +58,14 @@ export function createPush({ sessionToken, device, ...options }: PushOptions) {
   }
 
   async function catchUpExchanges() {
-    await announcer.announceExchanges((await listExchanges(api)).exchanges);
+    if (await storage.getItem(exchangesSettledKey)) {
+      return;
+    }
+    const { exchanges } = await listExchanges(api);
+    await announcer.announceExchanges(exchanges);
+    if (exchanges.every(({ status }) => status !== 'requested')) {
+      await storage.setItem(exchangesSettledKey, 'true');
+    }
   }
 
   /** Does what the messages of a time without a socket would have done. It never rejects: the next run tries again. */
@@ -113,8 +121,11 @@ export function createPush({ sessionToken, device, ...options }: PushOptions) {
         subscriptions.forEach(unsubscribe => unsubscribe());
         refetchTimers.forEach(clearTimeout);
         announcer.stop();
-        // The server forgets the push token when it revokes the session.
-        void Promise.allSettled([notifier.cancelAll(), storage.removeItem(sentTokenKey)]);
+        // Neither stored fact holds if the account is used on another phone and then comes back.
+        void Promise.allSettled([
+          notifier.cancelAll(),
+          storage.removeMany([sentTokenKey, exchangesSettledKey]),
+        ]);
       };
     },
   };

@@ -32,10 +32,17 @@ LIMIT @row_limit::integer OFFSET @row_offset::integer;
 
 -- The LIMIT is notice.PageSize + 1. As a parameter it would make PostgreSQL plan every execution.
 -- name: ListPublishedNotices :many
-SELECT id, title, excerpt, published_at,
-    (notices.published_at < @unread_since::timestamptz
-        OR EXISTS (SELECT FROM notice_reads WHERE profile_id = @profile_id AND notice_id = notices.id))::boolean AS is_read
-FROM notices
+WITH unread AS MATERIALIZED (
+    SELECT ARRAY(
+        SELECT recent.id FROM notices AS recent
+        WHERE recent.status = 'published' AND recent.published_at >= @unread_since::timestamptz
+            AND coalesce(recent.municipality = @municipality::text, true)
+            AND recent.id <> ALL (ARRAY(SELECT notice_id FROM notice_reads WHERE profile_id = @profile_id))
+    ) AS ids
+)
+SELECT notices.id, title, excerpt, published_at,
+    (notices.id <> ALL (unread.ids))::boolean AS is_read, cardinality(unread.ids)::integer AS unread_count
+FROM notices, unread
 WHERE notices.status = 'published' AND coalesce(notices.municipality = @municipality::text, true)
     AND (sqlc.narg(after_id)::uuid IS NULL
         OR (notices.published_at, notices.id) < (SELECT last.published_at, last.id FROM notices AS last WHERE last.id = sqlc.narg(after_id)))
@@ -48,12 +55,6 @@ SELECT sqlc.embed(notices),
         OR EXISTS (SELECT FROM notice_reads WHERE profile_id = @profile_id AND notice_id = notices.id))::boolean AS is_read
 FROM notices
 WHERE id = @id AND status = 'published' AND coalesce(municipality = @municipality::text, true);
-
--- name: CountUnreadNotices :one
-SELECT count(*)::integer
-FROM notices
-WHERE status = 'published' AND published_at >= @unread_since::timestamptz AND coalesce(municipality = @municipality::text, true)
-    AND NOT EXISTS (SELECT FROM notice_reads WHERE profile_id = @profile_id AND notice_id = notices.id);
 
 -- name: MarkNoticeRead :exec
 WITH first_read AS (
