@@ -9,7 +9,9 @@ const colorTokens = [
   'primaryContainer',
   'border',
   'success',
+  'successContainer',
   'danger',
+  'dangerContainer',
   'warning',
   'warningContainer',
 ];
@@ -32,6 +34,9 @@ module.exports = {
       heading: ['1.125rem', '1.5rem'],
       body: ['1rem', '1.375rem'],
       caption: ['0.875rem', '1.1875rem'],
+      compactTitle: ['24px', '30px'],
+      compactHeading: ['18px', '24px'],
+      compactBody: ['16px', '22px'],
       micro: ['12px', '16px'],
     },
     extend: {

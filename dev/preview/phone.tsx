@@ -33,6 +33,12 @@ function applyLanguage() {
 applyLanguage();
 services.i18n.on('languageChanged', applyLanguage);
 
+function applyTextSize() {
+  document.documentElement.classList.toggle('large-text', phone.getState().isLargeText);
+}
+applyTextSize();
+phone.subscribe(applyTextSize);
+
 createRoot(document.getElementById('root') as HTMLElement).render(
   <App services={services} views={createStandInViews(phone)} />,
 );

@@ -27,6 +27,7 @@ export function createStandInDevice(
     isOnline: createPhoneFlag(phone, 'isOnline'),
     isForeground: createPhoneFlag(phone, 'isForeground'),
     isLowPower: createPhoneFlag(phone, 'isLowPower'),
+    isLargeText: createPhoneFlag(phone, 'isLargeText'),
 
     storage: createScopedStorage(disk, 'app/'),
     secureStorage: {

@@ -15,6 +15,7 @@ export interface PhoneState {
   isOnline: boolean;
   isForeground: boolean;
   isLowPower: boolean;
+  isLargeText: boolean;
   /** Added to the real time. */
   clockOffsetMs: number;
   /** A permission that is not listed has not been asked. */
@@ -64,6 +65,7 @@ export function createPhone(overrides: Partial<PhoneState> = {}): Phone {
     isOnline: true,
     isForeground: true,
     isLowPower: false,
+    isLargeText: false,
     clockOffsetMs: 0,
     permissions: {},
     promptAnswer: 'granted',
@@ -100,7 +102,7 @@ export function watchPhone<Key extends keyof PhoneState>(
 
 export function createPhoneFlag(
   phone: Phone,
-  key: 'isOnline' | 'isForeground' | 'isLowPower',
+  key: 'isOnline' | 'isForeground' | 'isLowPower' | 'isLargeText',
 ): DeviceFlag {
   return {
     get: () => phone.getState()[key],

@@ -29,6 +29,7 @@ test('exchange from request to code', async ({ app, page, server, openConsole })
   await page.unrouteAll();
   await app.press('Check again');
   await app.getText('How to use it').waitFor();
+  await app.getText('Your request was received').waitFor({ state: 'hidden' });
   await captureScreen(page, 'exchange-requested');
 
   const staff = await openConsole('managerB');
@@ -49,6 +50,7 @@ test('exchange from request to code', async ({ app, page, server, openConsole })
   await staff.page.getByLabel('Reason').fill('You asked us by phone to cancel this request.');
   await staff.pressAndConfirm('Reject and refund');
   await app.getText('Reason').waitFor();
+  await app.getText('Your request was received').waitFor({ state: 'hidden' });
   await captureScreen(page, 'exchange-rejected');
   await app.press('Back');
   await app.press('My exchanges and codes');

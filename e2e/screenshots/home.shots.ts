@@ -1,3 +1,4 @@
+import { startTime } from '../../dev/testing/sampleData';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 
@@ -24,4 +25,13 @@ test('home and points', async ({ app, page }) => {
   await captureScreen(page, 'points-earlier-year');
   await app.setPhone({ isOnline: false });
   await captureScreen(page, 'points-offline');
+});
+
+test('a point earned', async ({ app, page }) => {
+  await app.installDemo();
+  await app.getText('7,420').waitFor();
+  await app.setPhone({ isForeground: false });
+  await app.setPhone({ healthSamples: [{ time: startTime, steps: 8050 }], isForeground: true });
+  await app.getText('+1 point').waitFor();
+  await captureScreen(page, 'home-point-earned');
 });

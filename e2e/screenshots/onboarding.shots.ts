@@ -6,6 +6,9 @@ test('onboarding', async ({ app, page }) => {
   await app.install({ promptAnswer: 'denied', isOnline: false });
   await app.getButton('Get started').waitFor();
   await captureScreen(page, 'welcome');
+  await app.press('Transfer from old phone');
+  await captureScreen(page, 'transfer-enter');
+  await app.press('Back');
   await app.press('Get started');
   await app.getText('Connection needed').waitFor();
   await captureScreen(page, 'register-offline');
@@ -15,6 +18,7 @@ test('onboarding', async ({ app, page }) => {
   await app.press('Register');
   await captureScreen(page, 'register-invalid');
   await fillRegistration(app);
+  await captureScreen(page, 'register-filled');
   await app.press('Read the terms');
   await captureScreen(page, 'register-terms');
   await app.press('Close');

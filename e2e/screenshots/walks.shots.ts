@@ -28,6 +28,7 @@ test('walking course', async ({ app, page }) => {
   await app.press(/^Walk paused/);
   await captureScreen(page, 'walk-interrupted');
   await app.press('Stop');
+  await captureScreen(page, 'walk-finish-confirmation');
   await app.press('Finish and save');
   await app.getText('Well done!').waitFor();
   await captureScreen(page, 'walk-summary');
@@ -35,6 +36,9 @@ test('walking course', async ({ app, page }) => {
   await app.press('Past walks');
   await app.getText('January 2027').waitFor();
   await captureScreen(page, 'walk-history');
+  await app.press(/^14 January/);
+  await page.getByRole('img', { name: /map/i }).waitFor();
+  await captureScreen(page, 'walk-detail');
 });
 
 test('missing permissions', async ({ app, page }) => {

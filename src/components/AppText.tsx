@@ -3,10 +3,15 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 
 const variants = {
   figure: { className: 'text-figure', weight: 'semibold', maxScale: 1.25 },
-  title: { className: 'text-title', weight: 'semibold', maxScale: 2 },
+  appName: { className: 'text-figure', weight: 'semibold', maxScale: 1.25 },
+  title: { className: 'text-title', weight: 'semibold', maxScale: 1.5 },
   heading: { className: 'text-heading', weight: 'medium', maxScale: 2 },
   body: { className: 'text-body', weight: 'regular', maxScale: 2 },
   caption: { className: 'text-caption', weight: 'regular', maxScale: 2 },
+  // The compact variants are for spaces that cannot grow, such as a header or the ring.
+  compactTitle: { className: 'text-compactTitle', weight: 'semibold', maxScale: 1.25 },
+  compactHeading: { className: 'text-compactHeading', weight: 'medium', maxScale: 1.3 },
+  compactBody: { className: 'text-compactBody', weight: 'regular', maxScale: 1.4 },
   /** Only for tab and axis labels. */
   micro: { className: 'text-micro', weight: 'regular', maxScale: 1.2 },
 } as const;

@@ -1,24 +1,11 @@
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
+import { toneBackgrounds, type TileTone } from './Icon';
 
-const backgrounds = {
-  primary: 'bg-primaryContainer',
-  warning: 'bg-warningContainer',
-  success: 'bg-background',
-  danger: 'bg-background',
-  textMuted: 'bg-background',
-};
-
-export function Badge({
-  label,
-  tone = 'primary',
-}: {
-  label: string;
-  tone?: keyof typeof backgrounds;
-}) {
+export function Badge({ label, tone = 'primary' }: { label: string; tone?: TileTone }) {
   return (
-    <View className={`max-w-full rounded-card px-2.5 py-1 ${backgrounds[tone]}`}>
+    <View className={`max-w-full rounded-card px-2.5 py-1 ${toneBackgrounds[tone]}`}>
       <AppText variant="caption" weight="medium" tone={tone}>
         {label}
       </AppText>

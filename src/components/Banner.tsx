@@ -1,24 +1,24 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
 
+import { useDeviceFlag } from '../hooks/services';
 import { AppText } from './AppText';
-import { Icon, type IconGlyph } from './Icon';
-
-const backgrounds = { warning: 'bg-warningContainer', primary: 'bg-primaryContainer' };
+import { Icon, toneBackgrounds, type IconGlyph } from './Icon';
 
 interface BannerProps {
   icon: IconGlyph;
   title?: string;
   message: string;
-  tone?: keyof typeof backgrounds;
+  tone?: 'warning' | 'primary';
   onPress?(): void;
 }
 
 export function Banner({ icon, title, message, tone = 'warning', onPress }: BannerProps) {
-  const className = `min-h-14 flex-row items-center gap-3 rounded-card px-4 py-3 ${backgrounds[tone]}`;
+  const isLargeText = useDeviceFlag('isLargeText');
+  const className = `min-h-14 flex-row items-center gap-3 rounded-card px-4 py-3 ${toneBackgrounds[tone]}`;
   const content = (
     <>
-      <Icon glyph={icon} color={tone} />
+      {!isLargeText && <Icon glyph={icon} color={tone} />}
       <View className="flex-1">
         {title !== undefined && (
           <AppText tone={tone} weight="medium">

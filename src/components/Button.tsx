@@ -10,6 +10,8 @@ const variants = {
   /** For a button directly on the gradient or the page background. */
   surface: { background: 'bg-surface', tone: 'primary' },
   plain: { background: 'bg-transparent', tone: 'primary' },
+  /** Opens the confirmation of a deletion. */
+  dangerSurface: { background: 'bg-surface', tone: 'danger' },
   danger: { background: 'bg-danger', tone: 'surface' },
 } as const;
 

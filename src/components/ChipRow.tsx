@@ -1,11 +1,9 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from './AppText';
 import type { ChoiceGroupProps } from './form/ChoiceList';
-
-// Leaves part of the previous chip in view, which shows that the row scrolls.
-const chosenChipInset = 72;
 
 /** One choice among chips that scroll sideways to the edges of a screen with px-3 padding. */
 export function ChipRow<Value extends string | number>({
@@ -14,12 +12,14 @@ export function ChipRow<Value extends string | number>({
   value,
   onChange,
 }: ChoiceGroupProps<Value>) {
+  const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
-  const offsetsByValue = useRef(new Map<typeof value, number>());
+  const centersByValue = useRef(new Map<typeof value, number>());
   const revealChosenChip = useCallback(() => {
-    const offset = offsetsByValue.current.get(value) ?? 0;
-    scrollRef.current?.scrollTo({ x: Math.max(offset - chosenChipInset, 0) });
-  }, [value]);
+    const center = centersByValue.current.get(value) ?? 0;
+    scrollRef.current?.scrollTo({ x: Math.max(center - width / 2, 0), animated: !isMotionReduced });
+  }, [value, width, isMotionReduced]);
   useEffect(revealChosenChip, [revealChosenChip]);
 
   return (
@@ -37,12 +37,12 @@ export function ChipRow<Value extends string | number>({
               key={choice.value}
               role="radio"
               aria-checked={isChosen}
-              onLayout={event => {
-                offsetsByValue.current.set(choice.value, event.nativeEvent.layout.x);
+              onLayout={({ nativeEvent: { layout } }) => {
+                centersByValue.current.set(choice.value, layout.x + layout.width / 2);
                 revealChosenChip();
               }}
               onPress={() => onChange(choice.value)}
-              className={`min-h-12 justify-center rounded-full px-4 active:opacity-70 ${isChosen ? 'bg-primary' : 'bg-surface'}`}
+              className={`min-h-12 min-w-16 items-center justify-center rounded-full px-3 active:opacity-70 ${isChosen ? 'bg-primary' : 'bg-surface'}`}
             >
               <AppText
                 tone={isChosen ? 'onPrimary' : 'text'}

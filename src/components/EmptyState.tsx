@@ -22,7 +22,7 @@ export function EmptyState({
 }: PropsWithChildren<EmptyStateProps>) {
   return (
     <Card className="gap-5 pt-8">
-      <View className="items-center gap-2 px-2">
+      <View className="items-center gap-2">
         <IconTile glyph={icon} tone={tone} isLarge />
         <AppText role="heading" variant="heading" className="mt-2 text-center">
           {title}

@@ -1,6 +1,7 @@
 import type House from 'lucide-react-native/icons/house';
 import { View } from 'react-native';
 
+import { useDeviceFlag } from '../hooks/services';
 import type { ColorToken } from '../themes/palettes';
 import { useTheme } from '../themes/ThemeProvider';
 
@@ -22,16 +23,17 @@ export function Icon({ glyph: Glyph, color = 'text', size = 22 }: IconProps) {
   );
 }
 
-const tileBackgrounds = {
+export const toneBackgrounds = {
   primary: 'bg-primaryContainer',
   warning: 'bg-warningContainer',
-  success: 'bg-background',
-  danger: 'bg-background',
+  success: 'bg-successContainer',
+  danger: 'bg-dangerContainer',
   textMuted: 'bg-background',
 };
 
-export type TileTone = keyof typeof tileBackgrounds;
+export type TileTone = keyof typeof toneBackgrounds;
 
+/** Renders nothing at large text sizes, where the text needs the room. */
 export function IconTile({
   glyph,
   tone = 'primary',
@@ -41,9 +43,13 @@ export function IconTile({
   tone?: TileTone;
   isLarge?: boolean;
 }) {
+  const isLargeText = useDeviceFlag('isLargeText');
+  if (isLargeText) {
+    return null;
+  }
   const shape = isLarge ? 'size-20 rounded-sheet' : 'size-11 rounded-control';
   return (
-    <View className={`items-center justify-center ${shape} ${tileBackgrounds[tone]}`}>
+    <View className={`items-center justify-center ${shape} ${toneBackgrounds[tone]}`}>
       <Icon glyph={glyph} color={tone} size={isLarge ? 40 : 22} />
     </View>
   );

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useDeviceFlag } from '../hooks/services';
 import { AppText } from './AppText';
 import { Icon, IconTile, type IconGlyph, type TileTone } from './Icon';
 
@@ -17,12 +18,13 @@ interface ListRowProps {
 }
 
 export function ListRow({ title, subtitle, icon, iconTone, trailing, onPress }: ListRowProps) {
+  const isLargeText = useDeviceFlag('isLargeText');
   const rowClassName = 'min-h-16 flex-row items-center gap-3 py-2.5';
   const content = (
     <>
       {icon && <IconTile glyph={icon} tone={iconTone} />}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <View className="min-w-[52%] flex-1">
+        <View className={isLargeText ? 'w-full' : 'min-w-[52%] flex-1'}>
           <AppText>{title}</AppText>
           {subtitle !== undefined && (
             <AppText variant="caption" tone="textMuted">

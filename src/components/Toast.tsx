@@ -11,7 +11,7 @@ const config: ToastConfig = {
     isVisible && (
       <View className="mx-6 flex-row items-center gap-3 rounded-card bg-text px-5 py-4">
         <Icon glyph={CircleCheck} color="surface" />
-        <AppText tone="surface" weight="medium" className="shrink">
+        <AppText variant="compactBody" tone="surface" weight="medium" className="shrink">
           {text1}
         </AppText>
       </View>

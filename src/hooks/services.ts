@@ -24,7 +24,9 @@ export const useNativeViews = () => useRequiredContext(NativeViewsContext, 'Nati
 /** Only for screens that need a signed-in resident. */
 export const useAccount = () => useRequiredContext(AccountContext, 'AccountContext');
 
-export function useDeviceFlag(name: 'isOnline' | 'isForeground' | 'isLowPower'): boolean {
+export function useDeviceFlag(
+  name: 'isOnline' | 'isForeground' | 'isLowPower' | 'isLargeText',
+): boolean {
   const flag = useServices().device[name];
   return useSyncExternalStore(flag.subscribe, flag.get);
 }

@@ -26,6 +26,8 @@ export interface Device {
   isOnline: DeviceFlag;
   isForeground: DeviceFlag;
   isLowPower: DeviceFlag;
+  /** The text size setting is 150% or more. */
+  isLargeText: DeviceFlag;
 
   storage: KeyValueStorage;
   secureStorage: SecureStorage;

@@ -33,6 +33,8 @@ test.each(themes)('text of the %s %s theme has a contrast of 4.5', (color, schem
     ...palette.gradient.map(stop => [palette.text, stop]),
     [palette.onPrimary, palette.primary],
     [palette.primary, palette.primaryContainer],
+    [palette.success, palette.successContainer],
+    [palette.danger, palette.dangerContainer],
     [palette.warning, palette.warningContainer],
   ];
   expect(pairs.filter(pair => computeContrast(pair) < 4.5)).toEqual([]);

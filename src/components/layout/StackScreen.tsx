@@ -41,7 +41,7 @@ export function StackFrame({
               onPress={navigation.goBack}
             />
           )}
-          <AppText role="heading" variant="heading" className="flex-1 px-2">
+          <AppText role="heading" variant="compactHeading" className="flex-1 px-2">
             {title}
           </AppText>
           {action}

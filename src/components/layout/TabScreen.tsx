@@ -30,8 +30,8 @@ export function TabFrame({ title, actions, children }: PropsWithChildren<TabFram
   return (
     <GradientBackground>
       <View className="flex-1" style={{ paddingTop: insets.top }}>
-        <View className="min-h-16 flex-row items-center gap-2 px-6 py-2">
-          <AppText role="heading" variant="title" className="flex-1">
+        <View className="min-h-16 flex-row items-center gap-2 py-2 pl-6 pr-3">
+          <AppText role="heading" variant="compactTitle" className="flex-1">
             {title}
           </AppText>
           {actions}

@@ -8,7 +8,12 @@ import { createWebSocketGateway } from '../../lib/push/webSocketGateway';
 import type { Device } from '../device';
 import NativeBuildSettings from '../specs/NativeBuildSettings';
 import type { KeyValueStorage } from '../storage';
-import { createForegroundFlag, createLowPowerFlag, createOnlineFlag } from './flags';
+import {
+  createForegroundFlag,
+  createLargeTextFlag,
+  createLowPowerFlag,
+  createOnlineFlag,
+} from './flags';
 import { createForegroundService } from './foregroundService';
 import { healthConnect } from './healthConnect';
 import { healthKit } from './healthKit';
@@ -45,6 +50,7 @@ export function createDevice(): Device {
     isOnline: createOnlineFlag(serverUrl),
     isForeground: createForegroundFlag(),
     isLowPower: createLowPowerFlag(),
+    isLargeText: createLargeTextFlag(),
 
     storage: createStorage(),
     secureStorage,

@@ -1,9 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState, NativeEventEmitter, NativeModules } from 'react-native';
+import { AppState, Dimensions, NativeEventEmitter, NativeModules, PixelRatio } from 'react-native';
 import { getPowerState } from 'react-native-device-info';
 import { createStore } from 'zustand/vanilla';
 
 import type { DeviceFlag } from '../device';
+
+const minLargeFontScale = 1.5;
 
 /** observe reports values for the life of the process. Listeners hear only changes. */
 function createFlag(
@@ -42,4 +44,12 @@ export function createLowPowerFlag(): DeviceFlag {
     AppState.addEventListener('change', refresh);
     void refresh();
   });
+}
+
+export function createLargeTextFlag(): DeviceFlag {
+  return createFlag(PixelRatio.getFontScale() >= minLargeFontScale, report =>
+    Dimensions.addEventListener('change', ({ window }) =>
+      report(window.fontScale >= minLargeFontScale),
+    ),
+  );
 }

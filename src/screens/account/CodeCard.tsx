@@ -41,7 +41,7 @@ export function CodeCard({ label, code, caption }: CodeCardProps) {
             key={index}
             variant="figure"
             tone="primary"
-            className="min-w-[48%] px-1 text-center"
+            className="min-w-[40%] px-1 text-center"
           >
             {group}
           </AppText>

@@ -3,8 +3,8 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { TopicCard } from '../../components/TopicCard';
 import { useRecoverySuggestion } from '../../hooks/accountQueries';
-import { TopicCard } from '../more/TopicCard';
 
 /** Home's one-time suggestion to create a recovery code. */
 export function RecoverySuggestion() {

@@ -1,12 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import type { Schemas } from '../../api/types';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { PopIn } from '../../components/PopIn';
 import { Sheet } from '../../components/Sheet';
 import { useFormatter } from '../../hooks/clock';
 
@@ -19,10 +18,6 @@ export function CheckinSuccessSheet({
 }) {
   const { t } = useTranslation(['events', 'common']);
   const { formatSignedNumber } = useFormatter();
-  // Reanimated skips the spring when the phone asks for reduced motion.
-  const scale = useSharedValue(0.6);
-  useEffect(() => scale.set(withSpring(1, { duration: 500, dampingRatio: 0.55 })), [scale]);
-  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   return (
     <Sheet
@@ -34,7 +29,7 @@ export function CheckinSuccessSheet({
       message={checkin.eventTitle}
     >
       <View accessible className="mb-2 items-center gap-1 rounded-card bg-primaryContainer p-4">
-        <Animated.View style={animatedStyle}>
+        <PopIn>
           <View className="flex-row flex-wrap items-baseline justify-center gap-x-2">
             <AppText variant="figure" tone="primary">
               {formatSignedNumber(checkin.points)}
@@ -43,7 +38,7 @@ export function CheckinSuccessSheet({
               {t('common:pointUnit', { count: checkin.points })}
             </AppText>
           </View>
-        </Animated.View>
+        </PopIn>
         <AppText className="text-center">
           {t('success.balance', { count: checkin.balance })}
         </AppText>

@@ -5,6 +5,7 @@ import type { Schemas } from '../../api/types';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { useFormatter } from '../../hooks/clock';
+import { useDeviceFlag } from '../../hooks/services';
 import type { EventStatus } from '../../models/events';
 import { EventBadges, useEventPeriod } from './EventParts';
 
@@ -26,10 +27,10 @@ function DateTile({ instant, status }: { instant: string; status: EventStatus })
       aria-hidden
       className={`min-w-14 items-center self-start rounded-control p-2 ${background}`}
     >
-      <AppText variant="caption" weight="medium" tone={tone} maxFontSizeMultiplier={1}>
+      <AppText variant="caption" weight="medium" tone={tone}>
         {formatInstant(instant, 'shortMonth')}
       </AppText>
-      <AppText variant="title" tone={tone} maxFontSizeMultiplier={1}>
+      <AppText variant="title" tone={tone}>
         {formatInstant(instant, 'day')}
       </AppText>
     </View>
@@ -38,13 +39,14 @@ function DateTile({ instant, status }: { instant: string; status: EventStatus })
 
 export function EventCard({ event, status, onPress }: EventCardProps) {
   const period = useEventPeriod(event);
+  const isLargeText = useDeviceFlag('isLargeText');
   return (
     <Pressable
       role="button"
       onPress={onPress}
       className="flex-row items-center gap-3 rounded-card bg-surface p-4 pr-3 active:opacity-70"
     >
-      <DateTile instant={event.startsAt} status={status} />
+      {!isLargeText && <DateTile instant={event.startsAt} status={status} />}
       <View className="flex-1 gap-2">
         <View className="gap-0.5">
           <AppText variant="heading">{event.title}</AppText>

@@ -37,7 +37,7 @@ export function HomeBanners() {
           onPress={() => navigation.navigate('UnsentChanges')}
         />
       )}
-      {pointsQuery.data && <YearEndBanner summary={pointsQuery.data} />}
+      {pointsQuery.data && !suspended && <YearEndBanner summary={pointsQuery.data} />}
     </>
   );
 }

@@ -14,13 +14,33 @@ test("shows today's distance, kcal and points", async () => {
   expect(screen.getByLabelText('3 points today')).toBeOnTheScreen();
 });
 
-test('follows the motion sensor without health consent', async () => {
+async function renderWithMotionSensor() {
   const testPhone = await createRegisteredPhone({
     permissions: { ...allPermissionsGranted, health: 'denied' },
   });
   renderApp(testPhone);
-  act(() => addPedometerSteps(testPhone.phone, 120));
+  return testPhone.phone;
+}
+
+test('follows the motion sensor without health consent', async () => {
+  const phone = await renderWithMotionSensor();
+  act(() => addPedometerSteps(phone, 120));
   expect(await screen.findByLabelText('120 steps today')).toBeOnTheScreen();
+});
+
+test('marks the step point that was just earned', async () => {
+  const phone = await renderWithMotionSensor();
+  act(() => addPedometerSteps(phone, 2000));
+  expect(await screen.findByText('+1 point')).toBeOnTheScreen();
+});
+
+test('does not mark a point again after the app was in the background', async () => {
+  const phone = await renderWithMotionSensor();
+  act(() => addPedometerSteps(phone, 2000));
+  await screen.findByText('+1 point');
+  await act(async () => phone.setState({ isForeground: false }));
+  await act(async () => phone.setState({ isForeground: true }));
+  expect(screen.queryByText('+1 point')).not.toBeOnTheScreen();
 });
 
 test('warns in low-power mode', async () => {

@@ -7,6 +7,7 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/Icon';
+import { useDeviceFlag } from '../../hooks/services';
 
 const shortcuts = [
   { screen: 'WalkingCourse', icon: Route },
@@ -17,6 +18,7 @@ const shortcuts = [
 export function Shortcuts() {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const isLargeText = useDeviceFlag('isLargeText');
   return (
     <View className="flex-row flex-wrap gap-2.5">
       {shortcuts.map(({ screen, icon }) => (
@@ -27,7 +29,9 @@ export function Shortcuts() {
           className="min-w-[30%] max-w-full grow items-center gap-2 rounded-card bg-surface px-2 py-3 active:opacity-70"
         >
           <IconTile glyph={icon} />
-          <AppText className="text-center">{t(`shortcuts.${screen}`)}</AppText>
+          <AppText tone={isLargeText ? 'primary' : 'text'} className="text-center">
+            {t(`shortcuts.${screen}`)}
+          </AppText>
         </Pressable>
       ))}
     </View>

@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { IconTile } from '../../components/Icon';
 import { PermissionButton } from '../../components/PermissionButton';
+import { TopicCard } from '../../components/TopicCard';
 import { usePermissionStatus } from '../../hooks/permissions';
 import { useAccount, useServices } from '../../hooks/services';
 import { isAllowed } from '../../lib/permissions';
@@ -29,18 +26,14 @@ export function StepSourceCard() {
   const accessCause = health === 'needsInstall' ? 'needsInstall' : 'noAccess';
   const cause = isAllowed(health) ? 'empty' : accessCause;
   return (
-    <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <IconTile glyph={HeartPulse} tone="warning" />
-        <AppText role="heading" variant="heading" className="flex-1">
-          {isAllowed(motion) ? t('stepSource.sensorOnly') : t('stepSource.none')}
-        </AppText>
-      </View>
-      <AppText tone="textMuted">
-        {t(`stepSource.${hasNoStore ? 'noStore' : cause}`, {
-          store: t(`stepSource.store.${platform}`),
-        })}
-      </AppText>
+    <TopicCard
+      icon={HeartPulse}
+      tone="warning"
+      title={isAllowed(motion) ? t('stepSource.sensorOnly') : t('stepSource.none')}
+      body={t(`stepSource.${hasNoStore ? 'noStore' : cause}`, {
+        store: t(`stepSource.store.${platform}`),
+      })}
+    >
       {!hasNoStore && <PermissionButton name="health" />}
       {hasNoStore && (motion === 'denied' || motion === 'undetermined') && (
         <PermissionButton name="motion" />
@@ -50,6 +43,6 @@ export function StepSourceCard() {
         variant="plain"
         onPress={() => navigation.navigate('StepsHelp')}
       />
-    </Card>
+    </TopicCard>
   );
 }

@@ -8,6 +8,7 @@ import { StatRow } from '../../components/StatRow';
 import { useFormatter } from '../../hooks/clock';
 import { usePointsQuery } from '../../hooks/pointQueries';
 import { computeStepPoints, countStepsToNextPoint } from '../../models/points';
+import { EarnedPointsBadge } from './EarnedPointsBadge';
 import { StepRing } from './StepRing';
 
 export function TodayCard({ activity }: { activity: Schemas['DailyActivity'] | undefined }) {
@@ -22,10 +23,13 @@ export function TodayCard({ activity }: { activity: Schemas['DailyActivity'] | u
     <Card className="gap-3">
       <View accessible role="img" aria-label={t('today.summary', { count: steps })}>
         <StepRing steps={steps}>
+          <View className="absolute inset-x-0 top-10 items-center">
+            <EarnedPointsBadge stepPoints={stepPoints} />
+          </View>
           <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
             {formatNumber(steps)}
           </AppText>
-          <AppText tone="textMuted" maxFontSizeMultiplier={1.4} className="text-center">
+          <AppText variant="compactBody" tone="textMuted" className="text-center">
             {t('today.steps')}
           </AppText>
         </StepRing>

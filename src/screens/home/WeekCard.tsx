@@ -64,7 +64,7 @@ function Day({ date, today, steps }: { date: string; today: string; steps: numbe
       <View
         className={`aspect-square w-full max-w-11 items-center justify-center rounded-full border-2 ${className}`}
       >
-        <AppText weight="semibold" tone={tone} maxFontSizeMultiplier={1.4}>
+        <AppText variant="compactBody" weight="semibold" tone={tone}>
           {date <= today && points}
         </AppText>
       </View>

@@ -14,7 +14,7 @@ import { useOwnMunicipality } from '../../hooks/accountQueries';
 import { useFormatter } from '../../hooks/clock';
 import { useProfile } from '../../hooks/profileQueries';
 import { useServices } from '../../hooks/services';
-import { splitCode } from '../../models/accountCode';
+import { formatParticipantNumber } from '../../models/participantNumber';
 
 export function ContactCard() {
   const { t } = useTranslation('more');
@@ -63,7 +63,7 @@ export function ContactCard() {
       {hours ? <ListRow icon={Clock} title={hours} subtitle={t('contact.hours')} /> : null}
       <ListRow
         icon={IdCard}
-        title={splitCode(participantNumber).join(' ')}
+        title={formatParticipantNumber(participantNumber)}
         subtitle={t('contact.participantNumber')}
       />
     </RowCard>

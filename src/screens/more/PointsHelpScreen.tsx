@@ -8,8 +8,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { StackScreen } from '../../components/layout/StackScreen';
+import { TopicCard } from '../../components/TopicCard';
 import { maxStepPointsPerDay, stepsPerPoint } from '../../models/points';
-import { TopicCard } from './TopicCard';
 
 const topics = [
   { name: 'events', icon: CalendarCheck },

@@ -7,7 +7,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 
 import { StackScreen } from '../../components/layout/StackScreen';
-import { TopicCard } from './TopicCard';
+import { TopicCard } from '../../components/TopicCard';
 
 const topics = [
   { name: 'stored', icon: Database },

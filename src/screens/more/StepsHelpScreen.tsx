@@ -9,9 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { StackScreen } from '../../components/layout/StackScreen';
+import { TopicCard } from '../../components/TopicCard';
 import { useDeviceFlag, useServices } from '../../hooks/services';
 import type { ScreenProps } from '../../navigation/routes';
-import { TopicCard } from './TopicCard';
 
 export function StepsHelpScreen({ navigation }: ScreenProps<'StepsHelp'>) {
   const { t } = useTranslation(['more', 'common']);

@@ -61,7 +61,7 @@ function NoticeCard({ notice }: { notice: Schemas['Notice'] }) {
         <AppText variant="caption" tone="textMuted">
           {formatInstant(notice.publishedAt, 'full')}
         </AppText>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+        <AppText role="heading" variant="title">
           {notice.title}
         </AppText>
       </View>

@@ -1,9 +1,8 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { PermissionButton } from '../../components/PermissionButton';
+import { TopicCard } from '../../components/TopicCard';
 import { usePermissionStatus } from '../../hooks/permissions';
 
 /** Renders nothing while notifications are allowed. */
@@ -14,14 +13,8 @@ export function NotificationsOffCard() {
     return null;
   }
   return (
-    <Card className="gap-1 pt-1.5">
-      <ListRow
-        icon={BellOff}
-        iconTone="warning"
-        title={t('off.title')}
-        subtitle={t('off.message')}
-      />
+    <TopicCard icon={BellOff} tone="warning" title={t('off.title')} body={t('off.message')}>
       <PermissionButton name="notifications" />
-    </Card>
+    </TopicCard>
   );
 }

@@ -17,6 +17,7 @@ import {
   permissionOrder,
   type SetupPermission,
 } from './PermissionCard';
+import { SetupProgress } from './SetupProgress';
 
 /** Explains and requests one permission at a time, then lists the result. */
 export function PermissionsScreen({ navigation }: ScreenProps<'Permissions'>) {
@@ -69,12 +70,7 @@ export function PermissionsScreen({ navigation }: ScreenProps<'Permissions'>) {
     );
     return (
       <StackScreen title={t('permissions.title')} footer={footer}>
-        <AppText tone="textMuted" className="px-3">
-          {t('permissions.progress', {
-            position: permissionOrder.indexOf(current) + 1,
-            total: permissionOrder.length,
-          })}
-        </AppText>
+        <SetupProgress current={current} />
         <EmptyState
           icon={permissionIcons[current]}
           title={t(`permissions.${current}.question`)}

@@ -25,7 +25,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       <View className="grow justify-center gap-8 pb-6">
         <View className="items-center gap-2">
           <AppLogo />
-          <AppText role="heading" variant="figure" className="mt-2 text-center">
+          <AppText role="heading" variant="appName" className="mt-2 text-center">
             {t('common:appName')}
           </AppText>
           <AppText variant="heading" weight="regular" className="text-center">

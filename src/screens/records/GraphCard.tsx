@@ -37,14 +37,22 @@ function GraphContent({ graphName, month, query, days }: Omit<GraphCardProps, 'o
     return <GraphView key={`${graphName} ${month}`} {...{ graphName, month, days, lastDay }} />;
   }
   if (!query.data) {
-    return <QueryFallback query={query} skeleton={<GraphSkeleton />} />;
+    return query.error ? (
+      <View className="-m-4 mt-0">
+        <QueryFallback query={query} />
+      </View>
+    ) : (
+      <GraphSkeleton />
+    );
   }
   return (
-    <EmptyState
-      icon={shape === 'bar' ? ChartColumn : ChartLine}
-      title={t('empty.title')}
-      message={t(`empty.${shape}`)}
-    />
+    <View className="-m-4 mt-0">
+      <EmptyState
+        icon={shape === 'bar' ? ChartColumn : ChartLine}
+        title={t('empty.title')}
+        message={t(`empty.${shape}`)}
+      />
+    </View>
   );
 }
 

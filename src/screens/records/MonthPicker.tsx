@@ -35,12 +35,7 @@ export function MonthPicker({ month, onChange }: MonthPickerProps) {
         onPress={() => setIsSheetOpen(true)}
         className="min-h-12 flex-1 flex-row items-center justify-center gap-1 active:opacity-60"
       >
-        {/* Its scaling is capped, so that "September" fits between the arrows at 320 pt. */}
-        <AppText
-          variant="heading"
-          maxFontSizeMultiplier={1.3}
-          className="shrink text-center !text-[18px] !leading-[24px]"
-        >
+        <AppText variant="compactHeading" className="shrink text-center">
           {name}
         </AppText>
         <Icon glyph={ChevronDown} color="textMuted" size={18} />

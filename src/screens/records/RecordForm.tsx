@@ -89,7 +89,7 @@ export function RecordForm({ record, onFinish }: RecordFormProps) {
           <Button
             label={t('form.delete')}
             icon={Trash}
-            variant="surface"
+            variant="dangerSurface"
             onPress={() => setIsConfirmingDeletion(true)}
           />
           <ConfirmSheet

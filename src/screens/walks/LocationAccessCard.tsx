@@ -3,10 +3,9 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { ListRow } from '../../components/ListRow';
 import { PermissionButton } from '../../components/PermissionButton';
+import { TopicCard } from '../../components/TopicCard';
 import type { LocationAccess } from '../../hooks/location';
 import { useServices } from '../../hooks/services';
 
@@ -19,13 +18,12 @@ export function LocationAccessCard({ access }: { access: LocationAccess }) {
     return null;
   }
   return (
-    <Card className="gap-2 pt-1">
-      <ListRow
-        icon={MapPinOff}
-        iconTone="warning"
-        title={t(`access.${access}.title`)}
-        subtitle={t(`access.${access}.message`)}
-      />
+    <TopicCard
+      icon={MapPinOff}
+      tone="warning"
+      title={t(`access.${access}.title`)}
+      body={t(`access.${access}.message`)}
+    >
       <ErrorBanner error={openSettings.error} />
       {access === 'servicesOff' ? (
         <Button
@@ -36,6 +34,6 @@ export function LocationAccessCard({ access }: { access: LocationAccess }) {
       ) : (
         <PermissionButton name="location" />
       )}
-    </Card>
+    </TopicCard>
   );
 }

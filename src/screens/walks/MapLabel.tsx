@@ -32,7 +32,7 @@ export function MapLabel({ status }: { status: keyof typeof appearances }) {
       className="max-w-full flex-row items-center gap-2 rounded-sheet bg-surface px-3 py-2"
     >
       <Icon glyph={icon} color={tone} size={18} />
-      <AppText tone={tone} weight="medium" variant="caption" className="shrink">
+      <AppText tone={tone} weight="medium" variant="compactBody" className="shrink">
         {t(`map.${status}`)}
       </AppText>
     </View>

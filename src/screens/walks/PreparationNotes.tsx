@@ -3,10 +3,9 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { Card } from '../../components/Card';
 import type { IconGlyph } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
 import { PermissionButton } from '../../components/PermissionButton';
+import { TopicCard } from '../../components/TopicCard';
 import { usePermissionStatus } from '../../hooks/permissions';
 import { isAllowed } from '../../lib/permissions';
 
@@ -24,10 +23,9 @@ function PermissionNote({
     return null;
   }
   return (
-    <Card className="gap-2 pt-1">
-      <ListRow icon={icon} title={t(`notes.${name}.title`)} subtitle={t(`notes.${name}.message`)} />
+    <TopicCard icon={icon} title={t(`notes.${name}.title`)} body={t(`notes.${name}.message`)}>
       <PermissionButton name={name} />
-    </Card>
+    </TopicCard>
   );
 }
 
