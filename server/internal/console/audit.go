@@ -1,6 +1,7 @@
 package console
 
 import (
+	"cmp"
 	"slices"
 	"strings"
 
@@ -13,6 +14,16 @@ import (
 
 // auditActionPrefix starts the message that names an audit action.
 const auditActionPrefix = "audit.action."
+
+// auditDetailPrefixes has, for each action whose detail contains codes, the start of the messages that name them.
+var auditDetailPrefixes = map[string]string{
+	"checkup.create":      "participants.kind.",
+	"checkup.import":      "participants.kind.",
+	"checkup.confirm":     "participants.kind.",
+	"checkup.void":        "participants.kind.",
+	"participant.suspend": "participants.suspensionReason.",
+	"staff.change_role":   "role.",
+}
 
 func (c *console) listAuditRoutes() []route {
 	return []route{
@@ -44,7 +55,23 @@ func (c *console) showAuditLog(r *request) error {
 	if err != nil {
 		return err
 	}
+	for index, entry := range entries {
+		entries[index].Detail = translateAuditDetail(r.locale, entry)
+	}
 	return c.renderAuditPage(r, entries)
+}
+
+// translateAuditDetail replaces each code in the detail of entry, such as "body_comp", with its name.
+func translateAuditDetail(l *locale, entry db.ListAuditEntriesRow) string {
+	prefix, hasCodes := auditDetailPrefixes[entry.Action]
+	if !hasCodes {
+		return entry.Detail
+	}
+	words := strings.Fields(entry.Detail)
+	for index, word := range words {
+		words[index] = cmp.Or(l.translateFirst([]string{prefix + word}), word)
+	}
+	return strings.Join(words, " ")
 }
 
 // showAuditFilters shows refused filters without any entries.

@@ -53,6 +53,22 @@ func TestAuditFilters(t *testing.T) {
 	}
 }
 
+func TestCodesInAuditDetailsAreTranslated(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.New(t)
+	manager := signIn(t, fixture, audit.Manager, "A")
+
+	for _, test := range []struct{ action, detail, expected string }{
+		{"checkup.confirm", "body_comp (+10)", "Body composition (+10)"},
+		{"participant.suspend", "lost_phone", "Lost phone"},
+		{"staff.change_role", "desk@city.example: operator A → manager A", "desk@city.example: Operator A → Manager A"},
+		{"notice.create", "Free checkup", "Free checkup"},
+	} {
+		recordAuditEntry(t, fixture, manager.actor, audit.Entry{Action: test.action, Municipality: "A", Detail: test.detail})
+		assert.Equal(t, []string{test.expected}, listAuditDetails(manager.get("/console/audit?action="+test.action)))
+	}
+}
+
 func TestInvalidAuditFilterIsMarked(t *testing.T) {
 	t.Parallel()
 	manager := signIn(t, testkit.New(t), audit.Manager, "A")

@@ -30,9 +30,10 @@
     --danger-container: #fdeeee;
     --gradient: linear-gradient(135deg, #abebeb, #78d0ff 35%, #c8faf2 70%, #c2ebf2);
   }
-  /* Japanese system fonts often have no medium weight. */
+  /* Japanese system fonts often have no medium weight, and Japanese otherwise wraps inside words. */
   :root:lang(ja) {
     --weight-medium: 600;
+    word-break: auto-phrase;
   }
   @media screen and (prefers-color-scheme: dark) {
     :root {

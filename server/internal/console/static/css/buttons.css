@@ -16,6 +16,10 @@
     font-weight: var(--weight-medium);
     text-decoration: none;
   }
+  /* The tinted fill is too close to the page background. */
+  .page-header .button:not(.primary, .quiet) {
+    background: var(--surface);
+  }
   .button.primary {
     background: var(--tone);
     color: var(--on-primary);

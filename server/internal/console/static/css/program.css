@@ -28,8 +28,11 @@
 .terms-version summary {
   padding: 0.75rem 0;
 }
-.terms-version summary > * {
-  margin-left: 0.5rem;
+.terms-version summary::-webkit-details-marker {
+  display: none;
+}
+.terms-version[open] summary .icon {
+  rotate: 90deg;
 }
 .terms-version .field-pair {
   padding-bottom: 1rem;

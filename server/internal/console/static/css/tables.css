@@ -79,6 +79,12 @@
 
   /* Japanese text wraps anywhere, so a squeezed column would be one character wide. */
   @media screen and (width <= 56rem) {
+    /* A shadow marks the right edge while columns are hidden beyond it. */
+    .table-scroll {
+      background:
+        linear-gradient(to left, var(--surface) 50%, transparent) right / 3rem 100% no-repeat local,
+        linear-gradient(to left, rgb(128 128 128 / 30%), transparent) right / 1rem 100% no-repeat;
+    }
     .table-scroll table {
       width: max-content;
       min-width: 100%;

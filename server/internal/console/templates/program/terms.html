@@ -11,7 +11,8 @@
   <div class="list">
     {{range $index, $terms := .}}
     <details class="terms-version">
-      <summary>
+      <summary class="row">
+        {{icon "chevron-right"}}
         <strong>{{t "program.version" "Version" .Version}}</strong>
         <span class="muted">{{dateTime .PublishedAt}}</span>
         {{if not $index}}<span class="badge success">{{t "program.current"}}</span>{{end}}
