@@ -49,6 +49,8 @@ test.describe(() => {
       'program',
       'program/districts',
       'program/rewards',
+      'malls/new',
+      'notices/new',
       'program/terms',
       'audit',
       'account',
@@ -62,5 +64,10 @@ test.describe(() => {
     await captureConsolePage(staff, 'staff-member');
     await staff.press('Deactivate');
     await captureConsolePage(staff, 'confirmation');
+    for (const name of ['district', 'reward']) {
+      await staff.goto(`/program/${name}s`);
+      await staff.follow(/^Edit/);
+      await captureConsolePage(staff, `${name}-edit`);
+    }
   });
 });

@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
 import { captureScreen } from '../support/capture';
 import { captureConsolePage } from '../support/captureConsole';
 import { readQrPayload } from '../support/events';
@@ -38,12 +40,15 @@ test.describe('with demo data', () => {
     await captureScreen(page, 'checkin-success');
   });
 
-  test('event and checkup pages', async ({ openConsole }) => {
+  test('event and checkup pages', async ({ openConsole, server }) => {
     const staff = await openConsole('operatorA');
     await staff.goto('/events');
     await captureConsolePage(staff, 'events-list');
     await staff.follow('Park walking month');
     await captureConsolePage(staff, 'events-detail');
+    await staff.follow('Edit');
+    await captureConsolePage(staff, 'events-edit');
+    await staff.page.goBack();
     await staff.follow('Open poster');
     await captureConsolePage(staff, 'events-poster');
     await staff.goto('/events');
@@ -55,6 +60,18 @@ test.describe('with demo data', () => {
       await staff.goto(path);
       await captureConsolePage(staff, path.slice(1).replace('/', '-'));
     }
+    const [participant] = await server.query<{ number: string }>(
+      "SELECT participant_number AS number FROM profiles WHERE nickname = 'Sunflower'",
+    );
+    // A file on disk, unlike a buffer, is sent again when the page reloads.
+    const csvPath = test.info().outputPath('checkups.csv');
+    await writeFile(
+      csvPath,
+      `participant_number,kind,date\n${participant?.number},checkup,2027-01-15\n`,
+    );
+    await staff.page.getByLabel('CSV file').setInputFiles(csvPath);
+    await staff.press('Preview');
+    await captureConsolePage(staff, 'checkups-preview');
   });
 });
 

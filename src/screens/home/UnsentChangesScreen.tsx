@@ -7,12 +7,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { StackScreen } from '../../components/layout/StackScreen';
-import { ListRow } from '../../components/ListRow';
+import { TopicCard } from '../../components/TopicCard';
 import { useOutboxEntries } from '../../hooks/outbox';
 import { useAccount } from '../../hooks/services';
 import { isHealthRecordWrite } from '../../lib/healthRecords';
@@ -43,13 +42,12 @@ function RejectedEntryCard({ entry }: { entry: OutboxEntry }) {
   const isDateInFuture = entry.rejection?.fieldErrors.some(error => error.code === 'in_future');
 
   return (
-    <Card className="gap-2 pt-1">
-      <ListRow
-        icon={CircleAlert}
-        iconTone="warning"
-        title={t(`unsent.kinds.${entry.write.kind}`)}
-        subtitle={isDateInFuture ? t('unsent.inFuture') : t('unsent.refused')}
-      />
+    <TopicCard
+      icon={CircleAlert}
+      tone="warning"
+      title={t(`unsent.kinds.${entry.write.kind}`)}
+      body={isDateInFuture ? t('unsent.inFuture') : t('unsent.refused')}
+    >
       <ErrorBanner error={retry.error} />
       {record && (
         <Button
@@ -63,7 +61,11 @@ function RejectedEntryCard({ entry }: { entry: OutboxEntry }) {
         isPending={retry.isPending}
         onPress={retry.mutate}
       />
-      <Button label={t('unsent.discard')} variant="plain" onPress={() => setIsConfirming(true)} />
+      <Button
+        label={t('unsent.discard')}
+        variant="dangerSurface"
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         isVisible={isConfirming}
         icon={Trash}
@@ -77,6 +79,6 @@ function RejectedEntryCard({ entry }: { entry: OutboxEntry }) {
       >
         <ErrorBanner error={discard.error} />
       </ConfirmSheet>
-    </Card>
+    </TopicCard>
   );
 }
