@@ -1,6 +1,18 @@
 version: '2'
 linters:
-  enable: [bodyclose, depguard, errorlint, misspell, nilerr, nolintlint, revive, unconvert, unparam, usetesting]
+  enable:
+    [
+      bodyclose,
+      depguard,
+      errorlint,
+      misspell,
+      nilerr,
+      nolintlint,
+      revive,
+      unconvert,
+      unparam,
+      usetesting,
+    ]
   settings:
     misspell:
       ignore-rules: [fulfil]

@@ -2,7 +2,8 @@ openapi: 3.0.3
 info:
   title: Sanpoint resident API
   version: 1.0.0
-  description: 'The API of the Sanpoint phone app. Dates are in the program time zone. Every response
+  description:
+    'The API of the Sanpoint phone app. Dates are in the program time zone. Every response
     has an `X-Server-Time` header: the RFC 3339 server time with the UTC offset of that zone. An
     `X-Session-Token` response header carries a reissued token, which replaces the stored one. A
     request body is limited to 16 KiB unless its operation sets `x-max-body-bytes`.'
@@ -12,7 +13,7 @@ paths:
   /program:
     get:
       operationId: getProgram
-      tags: [ program ]
+      tags: [program]
       summary: List the municipalities that accept registrations
       security: []
       responses:
@@ -25,9 +26,10 @@ paths:
   /register:
     post:
       operationId: register
-      tags: [ account ]
+      tags: [account]
       summary: Create an anonymous account
-      description: The idempotency key replays the session until its token is first used, so the client
+      description:
+        The idempotency key replays the session until its token is first used, so the client
         stores the key as a credential.
       security: []
       parameters:
@@ -47,7 +49,7 @@ paths:
   /profile:
     get:
       operationId: getProfile
-      tags: [ account ]
+      tags: [account]
       summary: Get the resident's profile
       responses:
         '200':
@@ -58,7 +60,7 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
     put:
       operationId: updateProfile
-      tags: [ account ]
+      tags: [account]
       summary: Replace the editable profile fields
       requestBody:
         required: true
@@ -75,7 +77,7 @@ paths:
   /activity:
     get:
       operationId: listActivity
-      tags: [ activity ]
+      tags: [activity]
       summary: List daily activity in a date range
       parameters:
         - { $ref: '#/components/parameters/From' }
@@ -89,9 +91,10 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
     put:
       operationId: uploadActivity
-      tags: [ activity ]
+      tags: [activity]
       summary: Store daily step counts
-      description: The larger step count of a date wins. An invalid day is listed in `rejected` and does
+      description:
+        The larger step count of a date wins. An invalid day is listed in `rejected` and does
         not block the other days.
       requestBody:
         required: true
@@ -108,7 +111,7 @@ paths:
   /points:
     get:
       operationId: getPoints
-      tags: [ points ]
+      tags: [points]
       summary: Get the balance of every fiscal year
       responses:
         '200':
@@ -120,7 +123,7 @@ paths:
   /points/history:
     get:
       operationId: listPointHistory
-      tags: [ points ]
+      tags: [points]
       summary: List the history of one fiscal year, newest first
       parameters:
         - name: fiscalYear
@@ -142,7 +145,7 @@ paths:
   /health-records:
     get:
       operationId: listHealthRecords
-      tags: [ health-records ]
+      tags: [health-records]
       summary: List health records in a date range
       parameters:
         - { $ref: '#/components/parameters/From' }
@@ -156,7 +159,7 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
     post:
       operationId: createHealthRecord
-      tags: [ health-records ]
+      tags: [health-records]
       summary: Add a health record
       description: A repeated request changes nothing, also after a later edit or deletion.
       requestBody:
@@ -170,9 +173,10 @@ paths:
   /health-records/{id}:
     put:
       operationId: updateHealthRecord
-      tags: [ health-records ]
+      tags: [health-records]
       summary: Replace a health record
-      description: A request whose `revision` is not above the stored revision, or whose record was deleted,
+      description:
+        A request whose `revision` is not above the stored revision, or whose record was deleted,
         changes nothing. An ID that the resident does not have yet is created.
       parameters:
         - { $ref: '#/components/parameters/Id' }
@@ -186,7 +190,7 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
     delete:
       operationId: deleteHealthRecord
-      tags: [ health-records ]
+      tags: [health-records]
       summary: Delete a health record
       description: The ID cannot be used again, also when the resident had no record with it.
       parameters:
@@ -197,7 +201,7 @@ paths:
   /ranking:
     get:
       operationId: getRanking
-      tags: [ ranking ]
+      tags: [ranking]
       summary: Get the top 100 and the resident's own row
       parameters:
         - name: scope
@@ -218,7 +222,7 @@ paths:
   /walks:
     get:
       operationId: listWalks
-      tags: [ walks ]
+      tags: [walks]
       summary: List walks without their routes, newest first
       parameters:
         - { $ref: '#/components/parameters/Cursor' }
@@ -231,7 +235,7 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
     post:
       operationId: createWalk
-      tags: [ walks ]
+      tags: [walks]
       summary: Store a finished walk
       description: A repeated request changes nothing, also after a deletion.
       requestBody:
@@ -246,7 +250,7 @@ paths:
   /walks/{id}:
     get:
       operationId: getWalk
-      tags: [ walks ]
+      tags: [walks]
       summary: Get a walk with its route
       parameters:
         - { $ref: '#/components/parameters/Id' }
@@ -259,7 +263,7 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
     delete:
       operationId: deleteWalk
-      tags: [ walks ]
+      tags: [walks]
       summary: Delete a walk
       parameters:
         - { $ref: '#/components/parameters/Id' }
@@ -269,7 +273,7 @@ paths:
   /malls:
     get:
       operationId: listMalls
-      tags: [ walks ]
+      tags: [walks]
       summary: List the partner malls
       responses:
         '200':
@@ -281,7 +285,7 @@ paths:
   /malls/{id}/membership:
     put:
       operationId: joinMall
-      tags: [ walks ]
+      tags: [walks]
       summary: Join a mall's walking program
       parameters:
         - { $ref: '#/components/parameters/Id' }
@@ -290,7 +294,7 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
     delete:
       operationId: leaveMall
-      tags: [ walks ]
+      tags: [walks]
       summary: Leave a mall's walking program
       parameters:
         - { $ref: '#/components/parameters/Id' }
@@ -300,7 +304,7 @@ paths:
   /reward-options:
     get:
       operationId: listRewardOptions
-      tags: [ exchanges ]
+      tags: [exchanges]
       summary: List the active reward options of the resident's municipality
       responses:
         '200':
@@ -312,7 +316,7 @@ paths:
   /exchanges:
     get:
       operationId: listExchanges
-      tags: [ exchanges ]
+      tags: [exchanges]
       summary: List exchanges, newest first
       parameters:
         - { $ref: '#/components/parameters/Cursor' }
@@ -325,7 +329,7 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
     post:
       operationId: createExchange
-      tags: [ exchanges ]
+      tags: [exchanges]
       summary: Exchange points for a reward
       parameters:
         - { $ref: '#/components/parameters/IdempotencyKey' }
@@ -344,7 +348,7 @@ paths:
   /exchanges/{id}:
     get:
       operationId: getExchange
-      tags: [ exchanges ]
+      tags: [exchanges]
       summary: Get an exchange with its gift codes
       parameters:
         - { $ref: '#/components/parameters/Id' }
@@ -358,7 +362,7 @@ paths:
   /events:
     get:
       operationId: listEvents
-      tags: [ events ]
+      tags: [events]
       summary: List the current and upcoming events of the resident's municipality
       responses:
         '200':
@@ -370,7 +374,7 @@ paths:
   /events/{id}:
     get:
       operationId: getEvent
-      tags: [ events ]
+      tags: [events]
       summary: Get an event
       parameters:
         - { $ref: '#/components/parameters/Id' }
@@ -384,7 +388,7 @@ paths:
   /events/{id}/checkin:
     post:
       operationId: checkInToEvent
-      tags: [ events ]
+      tags: [events]
       summary: Check in to an event
       parameters:
         - { $ref: '#/components/parameters/Id' }
@@ -404,7 +408,7 @@ paths:
   /notices:
     get:
       operationId: listNotices
-      tags: [ notices ]
+      tags: [notices]
       summary: List published notices, newest first
       parameters:
         - { $ref: '#/components/parameters/Cursor' }
@@ -418,7 +422,7 @@ paths:
   /notices/{id}:
     get:
       operationId: getNotice
-      tags: [ notices ]
+      tags: [notices]
       summary: Get a notice
       parameters:
         - { $ref: '#/components/parameters/Id' }
@@ -432,7 +436,7 @@ paths:
   /notices/{id}/read:
     post:
       operationId: markNoticeRead
-      tags: [ notices ]
+      tags: [notices]
       summary: Mark a notice as read
       description: A repeated call, or one for a notice that the resident cannot see, succeeds with no effect.
       parameters:
@@ -443,7 +447,7 @@ paths:
   /images/{id}:
     get:
       operationId: getImage
-      tags: [ notices ]
+      tags: [notices]
       summary: Get the image of a notice or an event
       security: []
       parameters:
@@ -458,7 +462,7 @@ paths:
   /push-token:
     put:
       operationId: updatePushToken
-      tags: [ notices ]
+      tags: [notices]
       summary: Store the phone's installation ID
       requestBody:
         required: true
@@ -471,7 +475,7 @@ paths:
   /transfer/issue:
     post:
       operationId: issueTransferCode
-      tags: [ account ]
+      tags: [account]
       summary: Issue a transfer code and cancel the previous one
       responses:
         '201':
@@ -483,7 +487,7 @@ paths:
   /transfer/redeem:
     post:
       operationId: redeemTransferCode
-      tags: [ account ]
+      tags: [account]
       summary: Move an account to this phone with a transfer or recovery code
       security: []
       parameters:
@@ -503,7 +507,7 @@ paths:
   /recovery-code:
     post:
       operationId: issueRecoveryCode
-      tags: [ account ]
+      tags: [account]
       summary: Issue a recovery code and cancel the previous one
       responses:
         '201':
@@ -515,7 +519,7 @@ paths:
   /account:
     get:
       operationId: getAccountSummary
-      tags: [ account ]
+      tags: [account]
       summary: Get the state of recovery and what deletion would remove
       responses:
         '200':
@@ -526,7 +530,7 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
     delete:
       operationId: deleteAccount
-      tags: [ account ]
+      tags: [account]
       summary: Delete the account
       responses:
         '204': { description: Success. }
@@ -544,7 +548,8 @@ components:
       name: Idempotency-Key
       in: header
       required: true
-      description: A random UUID that the client persists before it sends the request. A replay returns
+      description:
+        A random UUID that the client persists before it sends the request. A replay returns
         the original result.
       schema: { type: string, format: uuid }
     From:
@@ -574,7 +579,7 @@ components:
     Problem:
       type: object
       description: An RFC 9457 problem document. Clients branch on `code`.
-      required: [ title, status, code, detail ]
+      required: [title, status, code, detail]
       properties:
         title: { type: string }
         status: { type: integer }
@@ -609,19 +614,19 @@ components:
         - conflict
     FieldError:
       type: object
-      required: [ field, code, detail ]
+      required: [field, code, detail]
       properties:
         field:
           type: string
           description: Dotted path of the body field, or the name of the parameter.
         code:
           type: string
-          enum: [ required, invalid, out_of_range, too_long, in_future, outdated ]
+          enum: [required, invalid, out_of_range, too_long, in_future, outdated]
         detail: { type: string }
     LocalizedText:
       type: object
       description: Text entered by staff. One language may be empty; clients then show the other.
-      required: [ ja, en ]
+      required: [ja, en]
       properties:
         ja: { type: string }
         en: { type: string }
@@ -629,20 +634,20 @@ components:
       x-go-type-import: { path: sanpoint.app/server/internal/localized }
     MunicipalityCode:
       type: string
-      enum: [ A, B ]
+      enum: [A, B]
     Gender:
       type: string
-      enum: [ female, male, other, unanswered ]
+      enum: [female, male, other, unanswered]
     Program:
       type: object
-      required: [ municipalities ]
+      required: [municipalities]
       properties:
         municipalities:
           type: array
           items: { $ref: '#/components/schemas/Municipality' }
     Municipality:
       type: object
-      required: [ code, name, contactPhone, contactEmail, contactHours, districts, terms ]
+      required: [code, name, contactPhone, contactEmail, contactHours, districts, terms]
       properties:
         code: { $ref: '#/components/schemas/MunicipalityCode' }
         name: { $ref: '#/components/schemas/LocalizedText' }
@@ -655,19 +660,19 @@ components:
         terms: { $ref: '#/components/schemas/Terms' }
     District:
       type: object
-      required: [ id, name ]
+      required: [id, name]
       properties:
         id: { type: string }
         name: { $ref: '#/components/schemas/LocalizedText' }
     Terms:
       type: object
-      required: [ version, body ]
+      required: [version, body]
       properties:
         version: { type: integer }
         body: { $ref: '#/components/schemas/LocalizedText' }
     ProfileFields:
       type: object
-      required: [ nickname, birthYear, gender, districtId, heightCm ]
+      required: [nickname, birthYear, gender, districtId, heightCm]
       properties:
         nickname:
           type: string
@@ -694,7 +699,7 @@ components:
       allOf:
         - { $ref: '#/components/schemas/ProfileFields' }
         - type: object
-          required: [ municipality, termsVersion ]
+          required: [municipality, termsVersion]
           properties:
             municipality: { $ref: '#/components/schemas/MunicipalityCode' }
             termsVersion:
@@ -714,7 +719,7 @@ components:
               municipalityName,
               districtName,
               registeredOn,
-              suspended
+              suspended,
             ]
           properties:
             id: { type: string, format: uuid }
@@ -727,16 +732,16 @@ components:
             latestWeightKg: { type: number, format: double }
     Session:
       type: object
-      required: [ token, profile ]
+      required: [token, profile]
       properties:
         token: { type: string }
         profile: { $ref: '#/components/schemas/Profile' }
     ActivitySource:
       type: string
-      enum: [ health, pedometer ]
+      enum: [health, pedometer]
     ActivityUpload:
       type: object
-      required: [ days ]
+      required: [days]
       properties:
         days:
           type: array
@@ -745,7 +750,7 @@ components:
           maxItems: 31
     StepCount:
       type: object
-      required: [ date, steps, source ]
+      required: [date, steps, source]
       properties:
         date:
           type: string
@@ -758,20 +763,20 @@ components:
         source: { $ref: '#/components/schemas/ActivitySource' }
     ActivityUploadResult:
       type: object
-      required: [ rejected ]
+      required: [rejected]
       properties:
         rejected:
           type: array
           items: { $ref: '#/components/schemas/RejectedDay' }
     RejectedDay:
       type: object
-      required: [ date, error ]
+      required: [date, error]
       properties:
         date: { type: string, format: date }
         error: { $ref: '#/components/schemas/FieldError' }
     DailyActivity:
       type: object
-      required: [ date, steps, distanceM, kcal, source ]
+      required: [date, steps, distanceM, kcal, source]
       properties:
         date: { type: string, format: date }
         steps: { type: integer }
@@ -780,14 +785,14 @@ components:
         source: { $ref: '#/components/schemas/ActivitySource' }
     ActivityList:
       type: object
-      required: [ days ]
+      required: [days]
       properties:
         days:
           type: array
           items: { $ref: '#/components/schemas/DailyActivity' }
     PointsSummary:
       type: object
-      required: [ fiscalYear, balance, expiresOn, date, earnedToday, earlierYears ]
+      required: [fiscalYear, balance, expiresOn, date, earnedToday, earlierYears]
       properties:
         fiscalYear: { type: integer }
         balance: { type: integer }
@@ -804,13 +809,13 @@ components:
           items: { $ref: '#/components/schemas/ExpiredBalance' }
     ExpiredBalance:
       type: object
-      required: [ fiscalYear, expiredPoints ]
+      required: [fiscalYear, expiredPoints]
       properties:
         fiscalYear: { type: integer }
         expiredPoints: { type: integer }
     PointHistoryPage:
       type: object
-      required: [ lines ]
+      required: [lines]
       properties:
         lines:
           type: array
@@ -819,17 +824,17 @@ components:
     PointHistoryLine:
       type: object
       description: One ledger entry, or all step entries of one date.
-      required: [ id, date, kind, amount, status, expired, note ]
+      required: [id, date, kind, amount, status, expired, note]
       properties:
         id: { type: string, format: uuid }
         date: { type: string, format: date }
         kind:
           type: string
-          enum: [ steps, event, checkup, body_comp, exchange, correction ]
+          enum: [steps, event, checkup, body_comp, exchange, correction]
         amount: { type: integer }
         status:
           type: string
-          enum: [ pending, confirmed, void ]
+          enum: [pending, confirmed, void]
         expired:
           type: boolean
           description: True for confirmed earnings of an earlier fiscal year.
@@ -840,16 +845,17 @@ components:
         exchange: { $ref: '#/components/schemas/ExchangeReference' }
     ExchangeReference:
       type: object
-      required: [ id, optionName, status ]
+      required: [id, optionName, status]
       properties:
         id: { type: string, format: uuid }
         optionName: { $ref: '#/components/schemas/LocalizedText' }
         status: { $ref: '#/components/schemas/ExchangeStatus' }
     HealthRecordFields:
       type: object
-      description: At least one measurement is required. `systolic` must be above `diastolic` when both
+      description:
+        At least one measurement is required. `systolic` must be above `diastolic` when both
         are given.
-      required: [ date ]
+      required: [date]
       properties:
         date:
           type: string
@@ -869,14 +875,14 @@ components:
       allOf:
         - { $ref: '#/components/schemas/HealthRecordFields' }
         - type: object
-          required: [ id ]
+          required: [id]
           properties:
             id: { type: string, format: uuid }
     HealthRecordUpdate:
       allOf:
         - { $ref: '#/components/schemas/HealthRecordFields' }
         - type: object
-          required: [ revision ]
+          required: [revision]
           properties:
             revision:
               type: integer
@@ -888,14 +894,14 @@ components:
       allOf:
         - { $ref: '#/components/schemas/HealthRecordFields' }
         - type: object
-          required: [ id, revision ]
+          required: [id, revision]
           properties:
             id: { type: string, format: uuid }
             revision: { type: integer, format: int64 }
             bmi: { type: number, format: double }
     HealthRecordList:
       type: object
-      required: [ records ]
+      required: [records]
       properties:
         records:
           type: array
@@ -903,13 +909,13 @@ components:
         latest: { $ref: '#/components/schemas/HealthRecord' }
     RankingScope:
       type: string
-      enum: [ overall, age_band, gender, municipality, district ]
+      enum: [overall, age_band, gender, municipality, district]
     RankingPeriod:
       type: string
-      enum: [ today, week, month ]
+      enum: [today, week, month]
     Ranking:
       type: object
-      required: [ periodStart, participantCount, rows ]
+      required: [periodStart, participantCount, rows]
       properties:
         periodStart: { type: string, format: date }
         updatedAt:
@@ -927,10 +933,10 @@ components:
         unrankedReason:
           type: string
           description: Present when `own` is absent. `pending` means that the next snapshot will rank the resident.
-          enum: [ no_steps, pending, gender_unanswered, suspended ]
+          enum: [no_steps, pending, gender_unanswered, suspended]
     RankingRow:
       type: object
-      required: [ rank, nickname, steps, isOwn ]
+      required: [rank, nickname, steps, isOwn]
       properties:
         rank: { type: integer }
         nickname: { type: string }
@@ -950,11 +956,11 @@ components:
       x-go-type-import: { path: github.com/paulmach/orb }
     LineString:
       type: object
-      required: [ type, coordinates ]
+      required: [type, coordinates]
       properties:
         type:
           type: string
-          enum: [ LineString ]
+          enum: [LineString]
         coordinates:
           type: array
           items: { $ref: '#/components/schemas/Position' }
@@ -962,12 +968,12 @@ components:
           maxItems: 10000
     WalkSummary:
       type: object
-      required: [ id, kind, startedAt, endedAt, durationS, distanceM, steps ]
+      required: [id, kind, startedAt, endedAt, durationS, distanceM, steps]
       properties:
         id: { type: string, format: uuid }
         kind:
           type: string
-          enum: [ course, mall ]
+          enum: [course, mall]
         mallId: { type: string, format: uuid }
         startedAt: { type: string, format: date-time }
         endedAt: { type: string, format: date-time }
@@ -991,7 +997,7 @@ components:
               description: Indexes of the `path` coordinates that follow a pause or a signal gap.
     WalkPage:
       type: object
-      required: [ walks ]
+      required: [walks]
       properties:
         walks:
           type: array
@@ -999,7 +1005,7 @@ components:
         nextCursor: { type: string }
     Mall:
       type: object
-      required: [ id, name, address, description, opensAt, closesAt, boundary, joined ]
+      required: [id, name, address, description, opensAt, closesAt, boundary, joined]
       properties:
         id: { type: string, format: uuid }
         name: { $ref: '#/components/schemas/LocalizedText' }
@@ -1018,35 +1024,35 @@ components:
         joined: { type: boolean }
     MallList:
       type: object
-      required: [ malls ]
+      required: [malls]
       properties:
         malls:
           type: array
           items: { $ref: '#/components/schemas/Mall' }
     RewardOption:
       type: object
-      required: [ id, name, kind, pointsPerUnit, instructions ]
+      required: [id, name, kind, pointsPerUnit, instructions]
       properties:
         id: { type: string }
         name: { $ref: '#/components/schemas/LocalizedText' }
         kind:
           type: string
-          enum: [ gift_code, voucher ]
+          enum: [gift_code, voucher]
         pointsPerUnit: { type: integer }
         instructions: { $ref: '#/components/schemas/LocalizedText' }
     RewardOptionList:
       type: object
-      required: [ options ]
+      required: [options]
       properties:
         options:
           type: array
           items: { $ref: '#/components/schemas/RewardOption' }
     ExchangeStatus:
       type: string
-      enum: [ requested, fulfilled, rejected ]
+      enum: [requested, fulfilled, rejected]
     ExchangeRequest:
       type: object
-      required: [ optionId, units ]
+      required: [optionId, units]
       properties:
         optionId:
           type: string
@@ -1056,7 +1062,7 @@ components:
         units: { type: integer, minimum: 1, maximum: 20 }
     Exchange:
       type: object
-      required: [ id, option, units, points, status, createdAt ]
+      required: [id, option, units, points, status, createdAt]
       properties:
         id: { type: string, format: uuid }
         option: { $ref: '#/components/schemas/RewardOption' }
@@ -1070,20 +1076,20 @@ components:
       allOf:
         - { $ref: '#/components/schemas/Exchange' }
         - type: object
-          required: [ giftCodes ]
+          required: [giftCodes]
           properties:
             giftCodes:
               type: array
               items: { $ref: '#/components/schemas/GiftCode' }
     GiftCode:
       type: object
-      required: [ code ]
+      required: [code]
       properties:
         code: { type: string }
         expiresOn: { type: string, format: date }
     ExchangePage:
       type: object
-      required: [ exchanges ]
+      required: [exchanges]
       properties:
         exchanges:
           type: array
@@ -1114,19 +1120,19 @@ components:
         checkedIn: { type: boolean }
     EventList:
       type: object
-      required: [ events ]
+      required: [events]
       properties:
         events:
           type: array
           items: { $ref: '#/components/schemas/Event' }
     CheckinRequest:
       type: object
-      required: [ code ]
+      required: [code]
       properties:
         code: { type: string, minLength: 1, maxLength: 100 }
     Checkin:
       type: object
-      required: [ eventId, eventTitle, points, balance ]
+      required: [eventId, eventTitle, points, balance]
       properties:
         eventId: { type: string, format: uuid }
         eventTitle: { type: string }
@@ -1134,7 +1140,7 @@ components:
         balance: { type: integer }
     NoticeSummary:
       type: object
-      required: [ id, title, excerpt, publishedAt, read ]
+      required: [id, title, excerpt, publishedAt, read]
       properties:
         id: { type: string, format: uuid }
         title: { type: string }
@@ -1145,7 +1151,7 @@ components:
       allOf:
         - { $ref: '#/components/schemas/NoticeSummary' }
         - type: object
-          required: [ body ]
+          required: [body]
           properties:
             body:
               type: array
@@ -1154,7 +1160,7 @@ components:
     NoticeSegment:
       type: object
       description: A run of a notice's body.
-      required: [ text ]
+      required: [text]
       properties:
         text: { type: string }
         url:
@@ -1162,7 +1168,7 @@ components:
           description: The `http:`, `https:`, `mailto:` or `tel:` address, when the run is a link.
     NoticePage:
       type: object
-      required: [ notices, unreadCount ]
+      required: [notices, unreadCount]
       properties:
         notices:
           type: array
@@ -1171,7 +1177,7 @@ components:
         nextCursor: { type: string }
     PushToken:
       type: object
-      required: [ token, platform ]
+      required: [token, platform]
       properties:
         token:
           type: string
@@ -1180,25 +1186,26 @@ components:
           pattern: ^[!-~]+$
         platform:
           type: string
-          enum: [ ios, android ]
+          enum: [ios, android]
     LiveHello:
       type: object
       description: The only frame that the app sends on the `/live` WebSocket, within 10 s of connecting.
-      required: [ token ]
+      required: [token]
       properties:
         token: { type: string, description: The session token. }
     NotificationText:
       type: object
       description: Comes with `notice_published`, so that the app shows a notification without a request.
-      required: [ title, body ]
+      required: [title, body]
       properties:
         title: { type: string }
         body: { type: string }
     LiveMessage:
       type: object
-      description: A frame that the server sends on the `/live` WebSocket. `ready` follows authentication,
+      description:
+        A frame that the server sends on the `/live` WebSocket. `ready` follows authentication,
         and `heartbeat` comes every 30 s. Frames are not replayed, so the app refetches after `ready`.
-      required: [ type ]
+      required: [type]
       properties:
         type:
           type: string
@@ -1226,19 +1233,19 @@ components:
           description: Set on a broadcast. The app refetches after a random delay of at most this long.
     TransferCode:
       type: object
-      required: [ code, expiresAt ]
+      required: [code, expiresAt]
       properties:
         code: { type: string }
         expiresAt: { type: string, format: date-time }
     TransferRedemption:
       type: object
-      required: [ code, birthYear ]
+      required: [code, birthYear]
       properties:
         code: { type: string, minLength: 1, maxLength: 100 }
         birthYear: { type: integer, minimum: 1900, maximum: 2200 }
     RecoveryCode:
       type: object
-      required: [ code ]
+      required: [code]
       properties:
         code: { type: string }
     AccountSummary:
@@ -1252,7 +1259,7 @@ components:
           giftCodeCount,
           healthRecordCount,
           walkCount,
-          activityDayCount
+          activityDayCount,
         ]
       properties:
         hasRecoveryCode: { type: boolean }

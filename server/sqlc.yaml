@@ -29,7 +29,10 @@ sql:
           - { db_type: int, go_type: { type: int } }
           - { db_type: integer, go_type: { type: int } }
           - { db_type: pg_catalog.int4, nullable: true, go_type: { type: int, pointer: true } }
-          - { column: '*.contact_hours', go_type: &text sanpoint.app/server/internal/localized.Text }
+          - {
+              column: '*.contact_hours',
+              go_type: &text sanpoint.app/server/internal/localized.Text,
+            }
           - { column: municipalities.name, go_type: *text }
           - { column: districts.name, go_type: *text }
           - { column: terms.body, go_type: *text }
