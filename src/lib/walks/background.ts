@@ -1,5 +1,6 @@
 import type { i18n as I18n } from 'i18next';
 
+import { getWalkScreen } from '../../models/walk/activeWalk';
 import type { Device } from '../../native/device';
 import { coalesceRuns } from '../coalesce';
 import { isAllowed, type PermissionService } from '../permissions';
@@ -62,7 +63,7 @@ export function startBackgroundWalking({
         id: notificationId,
         title,
         body,
-        target: { name: previous.walk?.mall ? 'MallWalking' : 'WalkingCourse' },
+        target: { name: getWalkScreen(previous.walk) },
         channel: { id: 'walk-status', name: t('notification.statusChannel') },
       });
     if (walk?.pauseReason === 'background' || walk?.pauseReason === 'idle') {

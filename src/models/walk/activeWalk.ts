@@ -111,6 +111,10 @@ export function resumeWalk(walk: ActiveWalk, nowMs: number): ActiveWalk {
   return { ...advanceClock(walk, nowMs), pauseReason: null, movedAtMs: nowMs };
 }
 
+export function getWalkScreen(walk: ActiveWalk | null): 'MallWalking' | 'WalkingCourse' {
+  return walk?.mall ? 'MallWalking' : 'WalkingCourse';
+}
+
 export function isIdle(walk: ActiveWalk, nowMs: number): boolean {
   return nowMs - walk.movedAtMs >= idleTimeoutMs;
 }

@@ -1,5 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Footprints from 'lucide-react-native/icons/footprints';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
@@ -15,6 +16,8 @@ import { useTransferCode } from '../../hooks/accountQueries';
 import { useClockValue, useFormatter } from '../../hooks/clock';
 import { useOutboxEntries } from '../../hooks/outbox';
 import { useServices } from '../../hooks/services';
+import { useRecorderState } from '../../hooks/walkRecorder';
+import { getWalkScreen } from '../../models/walk/activeWalk';
 import type { ScreenProps } from '../../navigation/routes';
 import { InstructionsCard } from '../more/InstructionsCard';
 import { CodeCard } from './CodeCard';
@@ -25,6 +28,7 @@ export function IssueTransferCodeScreen({ navigation }: ScreenProps<'IssueTransf
   const { formatInstant } = useFormatter();
   const { transferCode, issue } = useTransferCode();
   const unsentCount = useOutboxEntries().length;
+  const walkScreen = useRecorderState(({ walk }) => walk && getWalkScreen(walk));
   const [isConfirming, setIsConfirming] = useState(false);
   const isExpired = useClockValue(
     () => !!transferCode && clock.now() >= Date.parse(transferCode.expiresAt),
@@ -44,6 +48,13 @@ export function IssueTransferCodeScreen({ navigation }: ScreenProps<'IssueTransf
   );
   return (
     <StackScreen title={t('issue.title')} footer={footer}>
+      {walkScreen && (
+        <Banner
+          icon={Footprints}
+          message={t('issue.unfinishedWalk')}
+          onPress={() => navigation.navigate(walkScreen)}
+        />
+      )}
       {validCode && unsentCount > 0 && (
         <Banner
           icon={CloudUpload}

@@ -42,6 +42,14 @@ describe('transfer code', () => {
     expect(await screen.findByText('Your code has expired')).toBeOnTheScreen();
   });
 
+  test('warns about a walk that has not been saved', async () => {
+    const testPhone = await createRegisteredPhone();
+    testPhone.getAccount().walkRecorder.start({ id: 'walk', mall: null, strideM: 0.75 });
+    await openMoreRow(testPhone, /^Issue transfer code/);
+    await press(/^A walk has not been saved/);
+    expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
   test('needs a connection', async () => {
     const testPhone = await createRegisteredPhone();
     testPhone.phone.setState({ isOnline: false });

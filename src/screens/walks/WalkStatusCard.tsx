@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useLiveTotals, useRecorderState } from '../../hooks/walkRecorder';
-import type { ActiveWalk } from '../../models/walk/activeWalk';
+import { getWalkScreen, type ActiveWalk } from '../../models/walk/activeWalk';
 import { formatDuration, formatKilometers } from './formatTotals';
 
 /** Home's link to the walk in progress, or to one that has ended by itself. */
@@ -51,7 +51,7 @@ function ActiveWalkCard({ walk }: { walk: ActiveWalk }) {
         iconTone={isPaused ? 'warning' : 'primary'}
         title={isPaused ? t('home.paused') : t('home.recording')}
         subtitle={isPaused ? `${totals}\n${t('home.pausedAdvice')}` : totals}
-        onPress={() => navigation.navigate(walk.mall ? 'MallWalking' : 'WalkingCourse')}
+        onPress={() => navigation.navigate(getWalkScreen(walk))}
       />
     </RowCard>
   );
