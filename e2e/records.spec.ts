@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { openRankingWithSteps } from './support/ranking';
 import {
   addRecord,
   chooseGraph,
@@ -39,12 +40,7 @@ test(
   'in airplane mode a record is saved, the ranking is cached, and the record is sent later',
   { tag: '@acceptance-11' },
   async ({ app, page, server }) => {
-    const { token } = await app.installRegistered();
-    const days = [{ date: '2027-01-15', steps: 9000, source: 'health' }];
-    await server.send('PUT', '/activity', { token, body: { days } });
-    await server.setTime('2027-01-15T12:15:00+09:00');
-    await server.runJob('rebuild-ranking');
-    await app.openTab('Ranking');
+    await openRankingWithSteps(app, server);
     await app.getText('Updated 12:15').waitFor();
 
     await app.setPhone({ isOnline: false });

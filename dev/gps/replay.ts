@@ -6,7 +6,7 @@ import type { KeyValueStorage } from '../../src/native/storage';
 import { createObjectStorage } from '../standIns/storage';
 import { getElement } from './getElement';
 
-export interface ReplayOptions {
+interface ReplayOptions {
   strideM: number;
   /** Spread evenly over the track's time. Without it there is no pedometer. */
   stepCount?: number;

@@ -1,11 +1,10 @@
-import { configure, render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
 import { createStandInViews } from '../standIns/views';
 import { addCleanup } from './cleanup';
 import type { TestPhone } from './testPhone';
-
-configure({ asyncUtilTimeout: 15_000 });
+import './waitFor';
 
 const initialMetrics = {
   frame: { x: 0, y: 0, width: 390, height: 844 },

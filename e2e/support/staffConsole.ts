@@ -13,7 +13,7 @@ export const staffLogins = {
 
 export type StaffLogin = keyof typeof staffLogins;
 
-export const staffPassword = 'sanpoint-demo';
+const staffPassword = 'sanpoint-demo';
 
 /** One staff member's browser on the console of the server at serverUrl. */
 export class StaffConsole {

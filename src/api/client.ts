@@ -17,7 +17,7 @@ export interface ApiClientOptions {
   };
 }
 
-export interface ApiRequest extends Pick<AxiosRequestConfig, 'params' | 'data'> {
+interface ApiRequest extends Pick<AxiosRequestConfig, 'params' | 'data'> {
   idempotencyKey?: string;
 }
 

@@ -34,7 +34,7 @@ const fonts = {
   semibold: { rubik: { fontFamily: 'Rubik-SemiBold' }, system: { fontWeight: '700' } },
 } satisfies Record<string, Record<string, TextStyle>>;
 
-export type TextTone = keyof typeof toneClassNames;
+type TextTone = keyof typeof toneClassNames;
 type FontWeight = keyof typeof fonts;
 
 interface AppTextProps extends TextProps {

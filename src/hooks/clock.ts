@@ -30,7 +30,7 @@ export function useToday(): string {
 
 export function useFormatter(): Formatter {
   const { clock } = useServices();
-  const language = useTranslation().i18n.language === 'ja' ? 'ja' : 'en';
+  const { language } = useTranslation().i18n;
   const utcOffsetMinutes = useSyncExternalStore(clock.subscribe, clock.getUtcOffsetMinutes);
   return useMemo(() => createFormatter(language, utcOffsetMinutes), [language, utcOffsetMinutes]);
 }

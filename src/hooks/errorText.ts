@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError, isConnectionError } from '../api/errors';
 
-export interface ErrorText {
+interface ErrorText {
   title: string;
   message: string;
 }

@@ -5,6 +5,7 @@ import type { Schemas } from '../api/types';
 import { submitCheckin } from '../lib/checkin';
 import { queryRoots } from '../lib/query/roots';
 import type { CheckinCode } from '../models/checkinCode';
+import { msPerMinute } from '../models/dates';
 import { useClockValue } from './clock';
 import { useAccount, useServices } from './services';
 
@@ -12,8 +13,6 @@ const eventKeys = {
   list: [...queryRoots.events, 'list'] as const,
   detail: (eventId: string) => [...queryRoots.events, 'detail', eventId] as const,
 };
-
-const msPerMinute = 60_000;
 
 /** The start of the current minute in epoch milliseconds. Events start and end on a minute. */
 export function useCurrentMinute(): number {

@@ -2,7 +2,7 @@ import 'dayjs/locale/ja';
 
 import type { Schemas } from '../api/types';
 import { parseDate, toWallClock } from '../models/dates';
-import type { Language } from '.';
+import { resolveLanguage } from '.';
 
 const patterns = {
   full: { en: 'D MMMM YYYY', ja: 'YYYY年M月D日' },
@@ -16,7 +16,7 @@ const patterns = {
   dayMonthTime: { en: 'D MMMM, H:mm', ja: 'M月D日 H:mm' },
 };
 
-export type DateStyle = keyof typeof patterns;
+type DateStyle = keyof typeof patterns;
 export type Formatter = ReturnType<typeof createFormatter>;
 
 // Both languages write numbers alike. A NumberFormat is slow to construct on Android.
@@ -33,7 +33,8 @@ function formatNumber(value: number, fractionDigits = 0): string {
   return numberFormat.format(value);
 }
 
-export function createFormatter(language: Language, utcOffsetMinutes: number) {
+export function createFormatter(languageTag: string, utcOffsetMinutes: number) {
+  const language = resolveLanguage('system', languageTag);
   return {
     language,
     formatNumber,

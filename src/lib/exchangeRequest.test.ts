@@ -1,9 +1,8 @@
-import { waitFor } from '@testing-library/react-native';
-
 import { getExchanges, getRewardOptions } from '../../dev/fakeBackend/routes/exchanges';
 import { createPointLine } from '../../dev/fakeBackend/routes/points';
 import { moveToOtherPhone } from '../../dev/testing/oldPhone';
 import { createRegisteredPhone } from '../../dev/testing/testPhone';
+import { waitFor } from '../../dev/testing/waitFor';
 import { issueRecoveryCode } from '../api/account';
 
 /** A resident with 1,200 points has confirmed an exchange, whose request never arrived. */

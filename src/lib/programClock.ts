@@ -1,4 +1,4 @@
-import { toDate } from '../models/dates';
+import { msPerMinute, toDate } from '../models/dates';
 import type { Device } from '../native/device';
 import { createStoredValue } from '../stores/storedValue';
 
@@ -45,7 +45,7 @@ export function createProgramClock(device: Pick<Device, 'now' | 'storage'>) {
     synchronize(serverTime: string) {
       const serverMs = Date.parse(serverTime);
       const wallClockMs = Date.parse(`${serverTime.slice(0, 'YYYY-MM-DDTHH:mm:ss'.length)}Z`);
-      const utcOffsetMinutes = Math.round((wallClockMs - serverMs) / 60_000);
+      const utcOffsetMinutes = Math.round((wallClockMs - serverMs) / msPerMinute);
       if (
         Math.abs(serverMs - estimateServerMs()) > skewToleranceMs ||
         Math.abs(serverMs - store.getState().lastServerMs) > saveIntervalMs ||

@@ -19,7 +19,7 @@ export function createScopedStorage(storage: KeyValueStorage, prefix: string): K
   };
 }
 
-export interface ProfileStorage extends KeyValueStorage {
+interface ProfileStorage extends KeyValueStorage {
   /** Removes every key, and drops the later writes of work that is still running. */
   erase(): Promise<void>;
 }

@@ -6,7 +6,7 @@ import utc from 'dayjs/plugin/utc';
 dayjs.extend(utc);
 
 const dateFormat = 'YYYY-MM-DD';
-const msPerMinute = 60_000;
+export const msPerMinute = 60_000;
 export const msPerDay = 86_400_000;
 
 export function parseDate(date: string): dayjs.Dayjs {

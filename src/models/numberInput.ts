@@ -4,7 +4,7 @@ import { z } from 'zod/v3';
  * Reads a number as residents type it: full-width digits, and a comma or a
  * Japanese full stop as the decimal mark. Returns NaN for anything else.
  */
-export function parseNumberInput(text: string): number {
+function parseNumberInput(text: string): number {
   const normalized = text
     .normalize('NFKC')
     .trim()

@@ -3,7 +3,7 @@ import { addDays, getDayStartMs, getEarlierDate, listDates, msPerDay, toDate } f
 
 const retainedDayCount = 30;
 
-export interface PedometerTally {
+interface PedometerTally {
   lastReading?: PedometerReading & { timeMs: number };
   /** Steps whose date is certain. */
   stepsByDate: Record<string, number>;

@@ -1,6 +1,6 @@
 import type { PermissionStatus } from './permissions';
 
-export interface HealthTotals {
+interface HealthTotals {
   steps: number;
   /** Zero when the store has no distance. */
   distanceM: number;

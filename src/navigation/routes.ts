@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { FinishReason } from '../lib/walks/recorder';
 import type { GraphName } from '../models/records/graphs';
 import type { HealthRecord } from '../models/records/healthRecord';
 
@@ -38,7 +39,7 @@ export type RootParams = {
   WalkingCourse: undefined;
   MallWalking: undefined;
   WalkHistory: undefined;
-  WalkDetail: { walkId: string; finishReason?: 'manual' | 'leftMall' };
+  WalkDetail: { walkId: string; finishReason?: FinishReason };
 
   Notices: undefined;
   Notice: { noticeId: string };

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../native/storage';
 
 /** A zustand store that is kept as one JSON value in storage. */
-export interface StoredValue<State> extends Pick<
+interface StoredValue<State> extends Pick<
   StoreApi<State>,
   'getState' | 'getInitialState' | 'subscribe'
 > {

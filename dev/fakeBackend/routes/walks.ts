@@ -6,7 +6,7 @@ import { defineSlice } from '../state';
 
 /** A deleted walk stays in the map as null, so that a late upload does not restore it. */
 export const getWalks = defineSlice(() => new Map<string, Schemas['Walk'] | null>());
-export const getJoinedMallIds = defineSlice(() => new Set<string>());
+const getJoinedMallIds = defineSlice(() => new Set<string>());
 
 export const walkRoutes: FakeRoutes = {
   listWalks: ({ resident }) => ({

@@ -1,7 +1,6 @@
-import { waitFor } from '@testing-library/react-native';
-
 import { createPointLine } from '../../../dev/fakeBackend/routes/points';
 import { createRegisteredPhone, type TestPhone } from '../../../dev/testing/testPhone';
+import { waitFor } from '../../../dev/testing/waitFor';
 import { createPointsQuery } from '../query/pointsQuery';
 
 const waitOptions = { timeout: 15_000 };

@@ -48,7 +48,7 @@ export function createExpiryReminders(options: ExpiryReminderOptions) {
       return;
     }
     const utcOffsetMinutes = clock.getUtcOffsetMinutes();
-    const { formatDate } = createFormatter(i18n.language === 'ja' ? 'ja' : 'en', utcOffsetMinutes);
+    const { formatDate } = createFormatter(i18n.language, utcOffsetMinutes);
     const reminders = planExpiryReminders(summary.expiresOn, clock.now(), utcOffsetMinutes);
     for (const { daysLeft, delayMs } of reminders) {
       await notifier.schedule(

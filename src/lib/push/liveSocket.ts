@@ -10,7 +10,7 @@ const maxCountedFailures = 6;
 // Spreads the reconnections after a server closes all of its sockets at once.
 const reconnectWindowMs = 5000;
 
-export type SocketDevice = Pick<Device, 'serverUrl' | 'now' | 'isOnline' | 'isForeground'>;
+type SocketDevice = Pick<Device, 'serverUrl' | 'now' | 'isOnline' | 'isForeground'>;
 
 /**
  * Keeps an authenticated socket to /live until the returned function is called.

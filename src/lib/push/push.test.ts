@@ -1,11 +1,10 @@
-import { waitFor } from '@testing-library/react-native';
-
 import { getExchanges } from '../../../dev/fakeBackend/routes/exchanges';
 import { getPushTokens, publishNotice } from '../../../dev/fakeBackend/routes/notices';
 import { createPointLine } from '../../../dev/fakeBackend/routes/points';
 import { emitNoticePush, emitPush } from '../../../dev/standIns/pushGateway';
 import { startTime } from '../../../dev/testing/sampleData';
 import { createRegisteredPhone, type TestPhone } from '../../../dev/testing/testPhone';
+import { waitFor } from '../../../dev/testing/waitFor';
 import { createExchange } from '../../api/exchanges';
 import { runBackgroundTask } from '../backgroundTask';
 import { queryRoots } from '../query/roots';

@@ -1,9 +1,8 @@
-import { waitFor } from '@testing-library/react-native';
-
 import { loseResponses } from '../../../dev/testing/lostResponse';
 import { moveToOtherPhone } from '../../../dev/testing/oldPhone';
 import { startTime } from '../../../dev/testing/sampleData';
 import { createRegisteredPhone, type TestPhone } from '../../../dev/testing/testPhone';
+import { waitFor } from '../../../dev/testing/waitFor';
 import { getProfile } from '../../api/profile';
 
 async function setUpDeletion() {

@@ -1,5 +1,3 @@
-import { waitFor } from '@testing-library/react-native';
-
 import { loseResponses } from '../../../dev/testing/lostResponse';
 import { issueCodeOnOldPhone } from '../../../dev/testing/oldPhone';
 import {
@@ -7,6 +5,7 @@ import {
   createTestPhone,
   type TestPhone,
 } from '../../../dev/testing/testPhone';
+import { waitFor } from '../../../dev/testing/waitFor';
 import { issueTransferCode } from '../../api/account';
 import { getProfile } from '../../api/profile';
 

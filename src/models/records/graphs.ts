@@ -5,7 +5,7 @@ import type { Measurement } from './healthRecordForm';
 export type Quantity = 'steps' | 'distanceKm' | 'kcal' | 'bmi' | Measurement;
 export type Values = Partial<Record<Quantity, number>>;
 
-export interface Graph {
+interface Graph {
   shape: 'bar' | 'line';
   quantities: [Quantity, ...Quantity[]];
   /** The axis covers at least this much, so that a small change looks small. */

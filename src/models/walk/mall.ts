@@ -6,7 +6,7 @@ const maxAccuracyM = 200;
 const exitMarginM = 30;
 const exitDelayMs = 60_000;
 
-export type MallPresence = 'inside' | 'outside' | 'unknown';
+type MallPresence = 'inside' | 'outside' | 'unknown';
 
 function measureClearanceM(fix: Fix, boundary: Position[]): number {
   return measureDistanceToPolygonM(fix.position, boundary) - fix.accuracyM;

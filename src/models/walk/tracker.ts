@@ -11,7 +11,7 @@ export interface Tracker {
   consecutiveJumpCount: number;
 }
 
-export interface TrackerUpdate {
+interface TrackerUpdate {
   tracker: Tracker;
   points: RoutePoint[];
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { getElement } from '../../../dev/gps/getElement';
 import { issueCodeOnOldPhone } from '../../../dev/testing/oldPhone';
 import { press, renderApp } from '../../../dev/testing/renderApp';
 import { createRegisteredPhone, createTestPhone } from '../../../dev/testing/testPhone';
@@ -10,7 +11,8 @@ const submitLabel = 'Transfer to this phone';
 async function fillForm({ code, birthYear }: Schemas['TransferRedemption']) {
   fireEvent.changeText(await screen.findByLabelText('Code'), code);
   await press('Birth year');
-  fireEvent(screen.getAllByLabelText('Birth year').at(-1), 'valueChange', String(birthYear));
+  const picker = getElement(screen.getAllByLabelText('Birth year').reverse(), 0);
+  fireEvent(picker, 'valueChange', String(birthYear));
   await press('Done');
 }
 

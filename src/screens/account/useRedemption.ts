@@ -7,6 +7,7 @@ import { showToast } from '../../components/Toast';
 import { useClockValue } from '../../hooks/clock';
 import { useServices } from '../../hooks/services';
 import { normalizeCode } from '../../models/accountCode';
+import { msPerMinute } from '../../models/dates';
 
 /** Redeems a code. A lock belongs to one code, so `lockedMinutes` is zero while another is typed. */
 export function useRedemption(typedCode: string) {
@@ -24,7 +25,7 @@ export function useRedemption(typedCode: string) {
   });
   const lockedMinutes = useClockValue(() =>
     lock?.code === normalizeCode(typedCode)
-      ? Math.max(0, Math.ceil((lock.endsAtMs - clock.now()) / 60_000))
+      ? Math.max(0, Math.ceil((lock.endsAtMs - clock.now()) / msPerMinute))
       : 0,
   );
   return { mutation, lockedMinutes };

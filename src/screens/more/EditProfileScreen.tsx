@@ -18,13 +18,7 @@ import { useProfile } from '../../hooks/profileQueries';
 import { applyServerFieldErrors } from '../../hooks/serverFieldErrors';
 import { profileFormSchema, type ProfileFormInput } from '../../models/profileForm';
 import type { ScreenProps } from '../../navigation/routes';
-import {
-  BirthYearField,
-  DistrictField,
-  GenderField,
-  HeightField,
-  NicknameField,
-} from '../profile/ProfileFields';
+import { DistrictField, PersonalFieldsCard } from '../profile/ProfileFields';
 
 /** A resident may keep a district that no longer takes registrations. */
 function includeOwnDistrict(districts: Schemas['District'][], profile: Schemas['Profile']) {
@@ -79,12 +73,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   return (
     <FormProvider {...form}>
       <StackScreen title={t('rows.editProfile')} footer={footer}>
-        <Card className="gap-5">
-          <NicknameField />
-          <BirthYearField />
-          <HeightField />
-          <GenderField />
-        </Card>
+        <PersonalFieldsCard />
         <Card className="gap-5">
           <Field label={t('profile.municipality')} hint={t('profile.municipalityHint')}>
             <AppText variant="heading" weight="regular">

@@ -17,13 +17,7 @@ import {
   type RegistrationFormInput,
   type RegistrationFormOutput,
 } from '../../models/profileForm';
-import {
-  BirthYearField,
-  DistrictField,
-  GenderField,
-  HeightField,
-  NicknameField,
-} from '../profile/ProfileFields';
+import { DistrictField, PersonalFieldsCard } from '../profile/ProfileFields';
 import { MunicipalityField } from './MunicipalityField';
 import { TermsCard } from './TermsCard';
 
@@ -75,12 +69,7 @@ export function RegisterForm({ municipalities, reloadProgram }: RegisterFormProp
   return (
     <FormProvider {...form}>
       <StackScreen title={t('register.title')}>
-        <Card className="gap-5">
-          <NicknameField />
-          <BirthYearField />
-          <HeightField />
-          <GenderField />
-        </Card>
+        <PersonalFieldsCard />
         <Card className="gap-5">
           <MunicipalityField municipalities={municipalities} />
           {municipality && <DistrictField districts={municipality.districts} />}

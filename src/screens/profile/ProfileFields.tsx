@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { limits } from '../../api/generated/limits';
 import type { Schemas } from '../../api/types';
+import { Card } from '../../components/Card';
 import { ChoiceList } from '../../components/form/ChoiceList';
 import { Field } from '../../components/form/Field';
 import { SelectField } from '../../components/form/SelectField';
@@ -16,7 +17,18 @@ import { genders, maxNicknameLength, type ProfileFormInput } from '../../models/
 const maxAge = 110;
 const typicalAge = 65;
 
-export function NicknameField() {
+export function PersonalFieldsCard() {
+  return (
+    <Card className="gap-5">
+      <NicknameField />
+      <BirthYearField />
+      <HeightField />
+      <GenderField />
+    </Card>
+  );
+}
+
+function NicknameField() {
   const { t } = useTranslation('onboarding');
   const { field, fieldState } = useController<ProfileFormInput, 'nickname'>({ name: 'nickname' });
   return (
@@ -57,7 +69,7 @@ export function BirthYearField() {
   );
 }
 
-export function GenderField() {
+function GenderField() {
   const { t } = useTranslation(['onboarding', 'common']);
   const { field, fieldState } = useController<ProfileFormInput, 'gender'>({ name: 'gender' });
   const label = t('fields.gender.label');
@@ -69,7 +81,7 @@ export function GenderField() {
   );
 }
 
-export function HeightField() {
+function HeightField() {
   const { t } = useTranslation('onboarding');
   const { field, fieldState } = useController<ProfileFormInput, 'heightCm'>({ name: 'heightCm' });
   return (
