@@ -12,7 +12,7 @@ export function StatRow({ stats }: { stats: { value: string; label: string }[] }
           accessible
           role="group"
           aria-label={`${value} ${label}`}
-          className="min-w-[29%] max-w-full grow items-center px-1"
+          className="min-w-[33%] max-w-full grow items-center px-0.5"
         >
           <AppText variant="title">{value}</AppText>
           <AppText variant="caption" tone="textMuted" className="text-center">

@@ -38,7 +38,7 @@ export function EarnedPointsBadge({ stepPoints }: { stepPoints: number }) {
   }
   return (
     <PopIn key={count}>
-      <View className="rounded-full bg-successContainer px-2.5 py-0.5">
+      <View className="rounded-full bg-successContainer px-2">
         <AppText variant="compactBody" weight="medium" tone="success">
           {t('today.earned', { count })}
         </AppText>

@@ -23,9 +23,7 @@ export function TodayCard({ activity }: { activity: Schemas['DailyActivity'] | u
     <Card className="gap-3">
       <View accessible role="img" aria-label={t('today.summary', { count: steps })}>
         <StepRing steps={steps}>
-          <View className="absolute inset-x-0 top-10 items-center">
-            <EarnedPointsBadge stepPoints={stepPoints} />
-          </View>
+          <EarnedPointsBadge stepPoints={stepPoints} />
           <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
             {formatNumber(steps)}
           </AppText>
