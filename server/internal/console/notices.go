@@ -62,7 +62,7 @@ func (c *console) listNotices(r *request) error {
 	}
 	pageRange := r.getPageRange()
 	notices, err := c.services.Notice.ListForStaff(r.ctx, r.actor, notice.Filter{
-		Municipality: r.municipality, Status: status, Limit: pageRange.limit, Offset: pageRange.offset,
+		Municipality: r.municipality, Status: status, Search: r.form.getText("q"), Limit: pageRange.limit, Offset: pageRange.offset,
 	})
 	if err != nil {
 		return err

@@ -142,3 +142,13 @@ func TestOperatorIsOfferedNoActionOnProgramWideNotice(t *testing.T) {
 	page := browser.get(createNotice(t, browser.fixture, "", notice.StatusPublished)).requireStatus(200)
 	assert.Zero(t, page.find("main .button").Length())
 }
+
+func TestNoticeListIsSearchedByTitle(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.New(t)
+	createNotice(t, fixture, "A", notice.StatusPublished)
+	browser := signIn(t, fixture, audit.Operator, "A")
+
+	assert.Contains(t, browser.get("/console/notices?q=CLOSURE").getText("main"), noticeTitle)
+	assert.NotContains(t, browser.get("/console/notices?q=festival").getText("main"), noticeTitle)
+}

@@ -17,7 +17,9 @@ type Counted = db.ListNoticesForStaffRow
 type Filter struct {
 	Municipality string
 	// Status is empty for every status.
-	Status        string
+	Status string
+	// Search is a part of the title or the body.
+	Search        string
 	Limit, Offset int
 }
 
@@ -27,7 +29,8 @@ func (s *Service) ListForStaff(ctx context.Context, actor audit.Actor, filter Fi
 		return nil, err
 	}
 	notices, err := s.database.ListNoticesForStaff(ctx, db.ListNoticesForStaffParams{
-		Municipality: filter.Municipality, IsAdmin: actor.Role == audit.Admin, Status: filter.Status, RowLimit: filter.Limit, RowOffset: filter.Offset,
+		Municipality: filter.Municipality, IsAdmin: actor.Role == audit.Admin, Status: filter.Status,
+		Search: filter.Search, RowLimit: filter.Limit, RowOffset: filter.Offset,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list notices: %w", err)

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,16 +18,25 @@ import { useAccount } from '../../hooks/services';
 import { isHealthRecordWrite } from '../../lib/healthRecords';
 import type { OutboxEntry } from '../../lib/outbox/entries';
 
-/** The writes that the server refused, for the resident to fix, send again or discard. */
+/** The writes that the server does not have. The resident can fix, resend or discard a refused one. */
 export function UnsentChangesScreen() {
   const { t } = useTranslation('home');
-  const rejectedEntries = useOutboxEntries().filter(entry => entry.rejection);
+  const entries = useOutboxEntries();
   return (
     <StackScreen title={t('unsent.title')}>
-      {rejectedEntries.length === 0 && <EmptyState icon={CircleCheck} title={t('unsent.none')} />}
-      {rejectedEntries.map(entry => (
-        <RejectedEntryCard key={entry.id} entry={entry} />
-      ))}
+      {entries.length === 0 && <EmptyState icon={CircleCheck} title={t('unsent.none')} />}
+      {entries.map(entry =>
+        entry.rejection ? (
+          <RejectedEntryCard key={entry.id} entry={entry} />
+        ) : (
+          <TopicCard
+            key={entry.id}
+            icon={CloudUpload}
+            title={t(`unsent.kinds.${entry.write.kind}`)}
+            body={t('unsent.waiting')}
+          />
+        ),
+      )}
     </StackScreen>
   );
 }

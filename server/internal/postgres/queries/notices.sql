@@ -26,6 +26,7 @@ SELECT sqlc.embed(notices),
 FROM notices
 WHERE (@municipality::text IN ('', municipality) OR (municipality IS NULL AND (status = 'published' OR @is_admin::boolean)))
     AND @status::text IN ('', status)
+    AND strpos(lower(title || ' ' || body), lower(@search::text)) > 0
     AND (sqlc.narg(id)::uuid IS NULL OR id = sqlc.narg(id))
 ORDER BY published_at DESC NULLS FIRST, id DESC
 LIMIT @row_limit::integer OFFSET @row_offset::integer;

@@ -9,7 +9,12 @@
   <a href="/console/notices?status={{.}}"{{if eq . $.Data.Status}} aria-current="page"{{end}}>{{t (print "notices.status." .)}}</a>
   {{end}}
 </nav>
-<section class="card">
+<section class="card stack">
+  <form method="get" class="filters">
+    <input type="hidden" name="status" value="{{.Data.Status}}">
+    {{template "search" field .Form "q" "notices.searchLabel"}}
+    <button class="button">{{t "common.search"}}</button>
+  </form>
   {{if .Data.Page.Rows}}
   <div class="table-scroll">
     <table>
@@ -35,6 +40,8 @@
       </tbody>
     </table>
   </div>
+  {{else if .URL.Query.Get "q"}}
+  {{template "empty" empty "search" (t "common.noMatches") (t "common.noMatchesAdvice")}}
   {{else if .Data.Status}}
   {{template "empty" empty "bell" (t "common.noMatches") (t "notices.noMatchesAdvice")}}
   {{else}}
