@@ -38,3 +38,7 @@ CREATE TABLE ranking_positions (
 );
 
 CREATE UNIQUE INDEX ranking_positions_lookup_idx ON ranking_positions (period, group_key, min_steps DESC, first_position);
+
+-- A ranking read looks up the current nickname of each leader. With this index it
+-- touches no profile row, which keeps the pages of all groups' leaders in the cache.
+CREATE INDEX profiles_leader_idx ON profiles (id) INCLUDE (nickname) WHERE suspended_at IS NULL;
