@@ -44,6 +44,6 @@ func IsUnavailable(err error) bool {
 			pgError.Code == pgerrcode.ReadOnlySQLTransaction
 	}
 	_, isNetworkError := errors.AsType[net.Error](err)
-	return isNetworkError || pgconn.SafeToRetry(err) ||
+	return isNetworkError || pgconn.SafeToRetry(err) || errors.Is(err, pgconn.ErrConnClosed) ||
 		errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, context.Canceled)
 }
