@@ -6,10 +6,8 @@ import (
 	"fmt"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
-	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 
 	"sanpoint.app/server/internal/postgres/db"
 )
@@ -39,8 +37,7 @@ func Open(ctx context.Context, databaseURL string, maxConnections int32) (*Datab
 		config.ConnConfig.ConnectTimeout = defaultConnectTimeout
 	}
 	config.AfterConnect = func(ctx context.Context, connection *pgx.Conn) error {
-		// Without this codec, every UUID is converted through its text form.
-		pgxuuid.Register(connection.TypeMap())
+		registerUUID(connection.TypeMap())
 		// On a table without statistics, JIT compilation adds tens of milliseconds to a simple read.
 		_, err := connection.Exec(ctx, "SET jit = off")
 		return err
@@ -61,9 +58,4 @@ func (d *Database) InTx(ctx context.Context, run func(tx Tx) error) error {
 	return pgx.BeginTxFunc(ctx, d.Pool, options, func(conn pgx.Tx) error {
 		return run(Tx{Queries: db.New(conn), Conn: conn})
 	})
-}
-
-// NewID returns a time-ordered UUID, which keeps inserts at the end of an index.
-func NewID() uuid.UUID {
-	return uuid.Must(uuid.NewV7())
 }
