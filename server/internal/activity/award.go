@@ -13,8 +13,8 @@ import (
 	"sanpoint.app/server/internal/postgres/db"
 )
 
-// awardBatchSize bounds how long a resident's exchange can wait for the award's row lock.
-const awardBatchSize = 2000
+// awardBatchSize bounds how long a resident's upload or exchange can wait for the award's row locks.
+const awardBatchSize = 500
 
 // AwardStepPoints moves every unawarded point of a date before today into the
 // ledger. It derives its work from the stored days, so it catches up after
@@ -36,6 +36,7 @@ func (s *Service) AwardStepPoints(ctx context.Context) error {
 }
 
 func (s *Service) awardDate(ctx context.Context, date, now time.Time) error {
+	pacer := s.database.NewPacer(0)
 	afterProfileID := uuid.Nil
 	for {
 		profileIDs, err := s.database.ListUnawardedProfiles(ctx, db.ListUnawardedProfilesParams{
@@ -44,15 +45,11 @@ func (s *Service) awardDate(ctx context.Context, date, now time.Time) error {
 		if err != nil || len(profileIDs) == 0 {
 			return err
 		}
-		start := time.Now()
 		if err := s.awardBatch(ctx, date, profileIDs, now); err != nil || len(profileIDs) < awardBatchSize {
 			return err
 		}
-		// Resting as long as the batch took leaves half of the job's CPU time to requests.
-		select {
-		case <-ctx.Done():
-			return ctx.Err()
-		case <-time.After(time.Since(start)):
+		if err := pacer.Pause(ctx); err != nil {
+			return err
 		}
 		afterProfileID = profileIDs[len(profileIDs)-1]
 	}

@@ -79,6 +79,19 @@ func TestAwardIsHeldWhileAccountIsSuspended(t *testing.T) {
 	assert.Equal(t, 3, w.awardAndGetBalance())
 }
 
+func TestAwardCoversMoreResidentsThanOneBatch(t *testing.T) {
+	w := newWalker(t)
+	w.Exec(`INSERT INTO profiles (session_key_hash, participant_number, nickname, birth_year, gender, municipality, district_id,
+			height_cm, terms_municipality, terms_version, terms_accepted_at, created_at)
+		SELECT n::text::bytea, n, 'Walker', 1958, 'other', 'A', 'a-central', 160, 'A', 1, now(), now() FROM generate_series(1, 1200) AS n`)
+	w.Exec(`INSERT INTO daily_activity (profile_id, updated_at, date, steps, distance_m, kcal, earned_points, source)
+		SELECT id, now(), '2027-01-14', 2000, 0, 0, 1, 'health' FROM profiles`)
+
+	require.NoError(t, w.Activity.AwardStepPoints(t.Context()))
+
+	assert.Equal(t, 1201, w.QueryInt("SELECT sum(amount) FROM point_entries"))
+}
+
 func TestConcurrentAwardsDuringUploadsGiveEachPointOnce(t *testing.T) {
 	w := newWalker(t)
 	residents := make([]db.Profile, 12)

@@ -19,11 +19,16 @@ const (
 	positionsChunkLength = 460
 )
 
-// population is every resident with activity in one of the periods.
+// population is the residents who can be ranked.
 type population struct {
 	walkers []walker
-	// A cohort is the residents who share all attributes, and so every group.
-	cohorts []attributes
+	cohorts []cohort
+}
+
+// cohort is the residents who share all attributes, and so every group.
+type cohort struct {
+	attributes
+	residentCount int
 }
 
 type walker struct {
@@ -31,24 +36,23 @@ type walker struct {
 	// steps is indexed like periods.
 	steps       [3]int32
 	cohortIndex int32
+	bucket      int32
 }
 
-func newPopulation(cohorts []db.ListRankingCohortsRow, now time.Time) population {
+// newPopulation returns walkers who have no steps yet.
+func newPopulation(rows []db.ListRankingCohortsRow, now time.Time) population {
 	walkerCount := 0
-	for _, cohort := range cohorts {
-		walkerCount += len(cohort.ProfileIds)
+	for _, row := range rows {
+		walkerCount += len(row.ProfileIds)
 	}
 	p := population{walkers: make([]walker, 0, walkerCount)}
-	for cohortIndex, cohort := range cohorts {
-		p.cohorts = append(p.cohorts, attributes{
-			ageBand: computeAgeBand(cohort.BirthYear, now), gender: cohort.Gender,
-			municipality: cohort.Municipality, districtID: cohort.DistrictID,
-		})
-		for index, profileID := range cohort.ProfileIds {
-			p.walkers = append(p.walkers, walker{
-				profileID: profileID, cohortIndex: int32(cohortIndex),
-				steps: [3]int32{int32(cohort.TodaySteps[index]), int32(cohort.WeekSteps[index]), int32(cohort.MonthSteps[index])},
-			})
+	for cohortIndex, row := range rows {
+		shared := attributes{
+			ageBand: computeAgeBand(row.BirthYear, now), gender: row.Gender, municipality: row.Municipality, districtID: row.DistrictID,
+		}
+		p.cohorts = append(p.cohorts, cohort{attributes: shared, residentCount: len(row.ProfileIds)})
+		for _, profileID := range row.ProfileIds {
+			p.walkers = append(p.walkers, walker{profileID: profileID, cohortIndex: int32(cohortIndex), bucket: int32(computeBucket(profileID))})
 		}
 	}
 	return p
@@ -69,6 +73,8 @@ func (p population) sortBySteps(period Period) {
 type group struct {
 	steps     []int
 	leaderIDs []uuid.UUID
+	// residentCount includes those without steps.
+	residentCount int
 }
 
 // distributeWalkers puts the walkers, already sorted for period, into the groups of scope, by group key.
@@ -78,7 +84,11 @@ func (p population) distributeWalkers(scope Scope, period Period) map[string]*gr
 	for index, cohort := range p.cohorts {
 		key := cohort.getGroupKey(scope)
 		groupsByKey[key] = cmp.Or(groupsByKey[key], &group{})
+		groupsByKey[key].residentCount += cohort.residentCount
 		groupsByCohort[index] = groupsByKey[key]
+	}
+	for _, members := range groupsByKey {
+		members.steps = make([]int, 0, members.residentCount)
 	}
 	periodIndex := slices.Index(periods, period)
 	for _, next := range p.walkers {

@@ -3,23 +3,31 @@ package ranking
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"sanpoint.app/server/internal/postgres"
-	"sanpoint.app/server/internal/postgres/db"
 )
+
+const bucketsPerWrite = 1024
 
 // Rebuild replaces the snapshot in one transaction, so a reader sees the old one
 // or the new one. It does nothing while another rebuild runs.
 func (s *Service) Rebuild(ctx context.Context) error {
 	return s.database.InBulkTx(ctx, "ranking", func(tx postgres.Tx) error {
 		now := s.clock.Now()
-		cohorts, err := tx.ListRankingCohorts(ctx, db.ListRankingCohortsParams{
-			Today: Today.getStart(now), WeekStart: Week.getStart(now), MonthStart: Month.getStart(now),
-		})
+		pacer := s.database.NewPacer(1)
+		cohorts, err := tx.ListRankingCohorts(ctx)
 		if err != nil {
-			return fmt.Errorf("sum steps per resident: %w", err)
+			return fmt.Errorf("list ranking cohorts: %w", err)
 		}
-		if err := writeSnapshot(ctx, tx, newPopulation(cohorts, now)); err != nil {
+		residents := newPopulation(cohorts, now)
+		if err := residents.sumSteps(ctx, tx, pacer, now); err != nil {
+			return err
+		}
+		if err := replaceTotals(ctx, tx, pacer, residents); err != nil {
+			return err
+		}
+		if err := replaceGroups(ctx, tx, pacer, residents); err != nil {
 			return err
 		}
 		if err := tx.SetRankingSnapshotTime(ctx, now); err != nil {
@@ -29,15 +37,24 @@ func (s *Service) Rebuild(ctx context.Context) error {
 	})
 }
 
-func writeSnapshot(ctx context.Context, tx postgres.Tx, residents population) error {
+func replaceTotals(ctx context.Context, tx postgres.Tx, pacer *postgres.Pacer, residents population) error {
 	if err := tx.DeleteRankingTotals(ctx); err != nil {
 		return fmt.Errorf("delete ranking totals: %w", err)
 	}
+	for buckets := range slices.Chunk(splitIntoBuckets(residents.walkers), bucketsPerWrite) {
+		if _, err := tx.CreateRankingTotals(ctx, buildTotals(buckets)); err != nil {
+			return fmt.Errorf("create ranking totals: %w", err)
+		}
+		if err := pacer.Pause(ctx); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func replaceGroups(ctx context.Context, tx postgres.Tx, pacer *postgres.Pacer, residents population) error {
 	if err := tx.DeleteRankingGroups(ctx); err != nil {
 		return fmt.Errorf("delete ranking groups: %w", err)
-	}
-	if _, err := tx.CreateRankingTotals(ctx, residents.buildTotals()); err != nil {
-		return fmt.Errorf("create ranking totals: %w", err)
 	}
 	for _, period := range periods {
 		residents.sortBySteps(period)
@@ -48,6 +65,9 @@ func writeSnapshot(ctx context.Context, tx postgres.Tx, residents population) er
 			}
 			if _, err := tx.CreateRankingPositions(ctx, positions); err != nil {
 				return fmt.Errorf("create %s positions of scope %s: %w", period, scope, err)
+			}
+			if err := pacer.Pause(ctx); err != nil {
+				return err
 			}
 		}
 	}

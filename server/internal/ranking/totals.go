@@ -1,6 +1,7 @@
 package ranking
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"hash/crc32"
@@ -19,17 +20,29 @@ func computeBucket(profileID uuid.UUID) int {
 	return int(crc32.ChecksumIEEE(profileID[:]) % bucketCount)
 }
 
-func (p population) buildTotals() []db.CreateRankingTotalsParams {
-	rows := make([]db.CreateRankingTotalsParams, bucketCount)
-	for _, next := range p.walkers {
-		bucket := computeBucket(next.profileID)
-		row := &rows[bucket]
-		row.Bucket = bucket
-		row.ProfileIds = append(row.ProfileIds, next.profileID)
-		today, week, month := next.steps[0], next.steps[1], next.steps[2]
-		row.TodaySteps = append(row.TodaySteps, int(today))
-		row.WeekSteps = append(row.WeekSteps, int(week))
-		row.MonthSteps = append(row.MonthSteps, int(month))
+// splitIntoBuckets sorts walkers by bucket, and returns the part of walkers that each bucket has.
+func splitIntoBuckets(walkers []walker) [][]walker {
+	slices.SortFunc(walkers, func(a, b walker) int { return cmp.Compare(a.bucket, b.bucket) })
+	buckets := make([][]walker, bucketCount)
+	for index, next := range walkers {
+		startIndex := index - len(buckets[next.bucket])
+		buckets[next.bucket] = walkers[startIndex : index+1]
+	}
+	return buckets
+}
+
+func buildTotals(buckets [][]walker) []db.CreateRankingTotalsParams {
+	rows := make([]db.CreateRankingTotalsParams, len(buckets))
+	for index, bucket := range buckets {
+		row := &rows[index]
+		for _, next := range bucket {
+			row.Bucket = int(next.bucket)
+			row.ProfileIds = append(row.ProfileIds, next.profileID)
+			today, week, month := next.steps[0], next.steps[1], next.steps[2]
+			row.TodaySteps = append(row.TodaySteps, int(today))
+			row.WeekSteps = append(row.WeekSteps, int(week))
+			row.MonthSteps = append(row.MonthSteps, int(month))
+		}
 	}
 	return slices.DeleteFunc(rows, func(row db.CreateRankingTotalsParams) bool { return len(row.ProfileIds) == 0 })
 }

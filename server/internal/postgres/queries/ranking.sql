@@ -1,18 +1,6 @@
 -- name: ListRankingCohorts :many
-WITH sums AS (
-    SELECT profile_id,
-        coalesce(sum(steps) FILTER (WHERE date = @today::date), 0) AS today_steps,
-        coalesce(sum(steps) FILTER (WHERE date >= @week_start::date), 0) AS week_steps,
-        coalesce(sum(steps) FILTER (WHERE date >= @month_start::date), 0) AS month_steps
-    FROM daily_activity
-    WHERE date BETWEEN least(@week_start::date, @month_start::date) AND @today::date
-    GROUP BY profile_id
-)
-SELECT birth_year, gender, municipality, district_id,
-    array_agg(profile_id)::uuid[] AS profile_ids, array_agg(today_steps)::integer[] AS today_steps,
-    array_agg(week_steps)::integer[] AS week_steps, array_agg(month_steps)::integer[] AS month_steps
-FROM sums
-JOIN profiles ON profiles.id = sums.profile_id
+SELECT birth_year, gender, municipality, district_id, array_agg(id)::uuid[] AS profile_ids
+FROM profiles
 WHERE suspended_at IS NULL
 GROUP BY birth_year, gender, municipality, district_id;
 
