@@ -3,6 +3,7 @@ package live
 import (
 	"context"
 	"errors"
+	"math/rand/v2"
 	"net/http"
 	"time"
 
@@ -35,7 +36,7 @@ func (h *Hub) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 		return // Accept has sent the refusal.
 	}
 	connection.SetReadLimit(maxHelloBytes)
-	s := &socket{connection: connection}
+	s := &socket{connection: connection, heartbeatSlot: rand.IntN(heartbeatSlotCount)}
 
 	ctx, cancel := context.WithTimeout(context.Background(), authenticationTimeout)
 	defer cancel()
@@ -59,6 +60,7 @@ func (h *Hub) subscribe(ctx context.Context, s *socket) error {
 	if err := wsjson.Read(ctx, s.connection, &hello); err != nil {
 		return err
 	}
+	changeCount := h.sessionChangeCount.Load()
 	session, err := h.accounts.Authenticate(ctx, hello.Token)
 	if err != nil {
 		return err
@@ -66,6 +68,9 @@ func (h *Hub) subscribe(ctx context.Context, s *socket) error {
 	s.profileID, s.sessionID, s.municipality = session.Profile.ID, session.Profile.AuthUid, session.Profile.Municipality
 	if !h.add(s) {
 		return errors.New("hub stopped listening")
+	}
+	if h.sessionChangeCount.Load() == changeCount {
+		return nil
 	}
 
 	// A revocation or a move that was announced just before add did not reach the socket.

@@ -16,6 +16,9 @@ import (
 const refetchMillisecondsPerSocket = 3
 
 func (h *Hub) deliver(ctx context.Context, queries *db.Queries, message notify.Message) error {
+	if message.Type == notify.SessionRevoked || message.Type == notify.ProfileChanged {
+		h.sessionChangeCount.Add(1)
+	}
 	recipients := h.findRecipients(message)
 	if len(recipients) == 0 {
 		return nil

@@ -2,6 +2,7 @@ package live
 
 import (
 	"bufio"
+	"io"
 	"net"
 	"net/http"
 )
@@ -17,10 +18,13 @@ type smallBufferHijacker struct {
 // Hijack implements http.Hijacker.
 func (w smallBufferHijacker) Hijack() (net.Conn, *bufio.ReadWriter, error) {
 	connection, buffers, err := http.NewResponseController(w.ResponseWriter).Hijack()
-	// A fast client's first bytes may already be in net/http's read buffer, which must then stay.
-	if err != nil || buffers.Reader.Buffered() > 0 {
-		return connection, buffers, err
+	if err != nil {
+		return nil, nil, err
 	}
-	reader, writer := bufio.NewReaderSize(connection, socketBufferBytes), bufio.NewWriterSize(connection, socketBufferBytes)
-	return connection, bufio.NewReadWriter(reader, writer), nil
+	// A fast client's first bytes may already be in net/http's read buffer. They move to the new one.
+	pendingByteCount := buffers.Reader.Buffered()
+	source := io.MultiReader(io.LimitReader(buffers.Reader, int64(pendingByteCount)), connection)
+	reader := bufio.NewReaderSize(source, max(socketBufferBytes, pendingByteCount))
+	_, err = reader.Peek(pendingByteCount)
+	return connection, bufio.NewReadWriter(reader, bufio.NewWriterSize(connection, socketBufferBytes)), err
 }

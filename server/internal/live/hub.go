@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"slices"
 	"sync"
+	"sync/atomic"
 
 	"github.com/google/uuid"
 
@@ -22,6 +23,10 @@ type Hub struct {
 	database *postgres.Database
 	accounts *account.Service
 	logger   *slog.Logger
+
+	// sessionChangeCount rises before a revocation or a profile change is relayed, and before
+	// the hub opens, because it missed those while it was not listening.
+	sessionChangeCount atomic.Uint64
 
 	mutex sync.Mutex
 	// socketsByProfile is nil while the hub is not listening.
@@ -41,6 +46,7 @@ func (h *Hub) IsListening() bool {
 }
 
 func (h *Hub) open() {
+	h.sessionChangeCount.Add(1)
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	h.socketsByProfile = map[uuid.UUID][]*socket{}

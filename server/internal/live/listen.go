@@ -16,8 +16,10 @@ import (
 const (
 	// heartbeatInterval is below the usual 60 s idle timeout of a load balancer.
 	heartbeatInterval = 30 * time.Second
-	queryTimeout      = 5 * time.Second
-	relistenDelay     = time.Second
+	// heartbeatSlotCount spreads the heartbeats: writing to every socket at once would stall requests.
+	heartbeatSlotCount = 30
+	queryTimeout       = 5 * time.Second
+	relistenDelay      = time.Second
 )
 
 var heartbeatFrame = newFrame(oapi.LiveMessage{Type: oapi.LiveMessageTypeHeartbeat})
@@ -50,18 +52,18 @@ func (h *Hub) listen(ctx context.Context) error {
 	h.open()
 	defer h.closeAll()
 
-	for {
+	for slot := 0; ; slot = (slot + 1) % heartbeatSlotCount {
 		if err := h.relayUntilHeartbeat(ctx, connection); err != nil {
 			return err
 		}
-		if err := h.sendHeartbeat(ctx, connection); err != nil {
+		if err := h.sendHeartbeat(ctx, connection, slot); err != nil {
 			return err
 		}
 	}
 }
 
 func (h *Hub) relayUntilHeartbeat(ctx context.Context, connection *pgx.Conn) error {
-	intervalCtx, cancel := context.WithTimeout(ctx, heartbeatInterval)
+	intervalCtx, cancel := context.WithTimeout(ctx, heartbeatInterval/heartbeatSlotCount)
 	defer cancel()
 	for {
 		notification, err := connection.WaitForNotification(intervalCtx)
@@ -81,14 +83,14 @@ func (h *Hub) relayUntilHeartbeat(ctx context.Context, connection *pgx.Conn) err
 	}
 }
 
-// sendHeartbeat tells phones that the whole path from PostgreSQL to them works.
-func (h *Hub) sendHeartbeat(ctx context.Context, connection *pgx.Conn) error {
+// sendHeartbeat tells the phones of slot that the whole path from PostgreSQL to them works.
+func (h *Hub) sendHeartbeat(ctx context.Context, connection *pgx.Conn, slot int) error {
 	ctx, cancel := context.WithTimeout(ctx, queryTimeout)
 	defer cancel()
 	if err := connection.Ping(ctx); err != nil {
 		return fmt.Errorf("ping: %w", err)
 	}
-	for _, s := range h.findMatching(func(*socket) bool { return true }) {
+	for _, s := range h.findMatching(func(s *socket) bool { return s.heartbeatSlot == slot }) {
 		s.send(heartbeatFrame)
 	}
 	return nil

@@ -126,6 +126,29 @@ func TestSessionRevokedWhileDisconnectedIsToldOnConnecting(t *testing.T) {
 	socket.RequireClosed()
 }
 
+func TestRevocationRelayedDuringAuthenticationReachesSocket(t *testing.T) {
+	f := setUp(t)
+	bystander, resident := f.server.Connect(f.RegisterResident("A").Token), f.RegisterResident("A")
+	// The first authentication of a session stops here, after it has read the profile.
+	f.Exec(`CREATE FUNCTION wait_for_test() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN PERFORM pg_advisory_xact_lock(1); RETURN NULL; END';
+		CREATE TRIGGER wait_for_test BEFORE UPDATE OF session_used ON profiles EXECUTE FUNCTION wait_for_test()`)
+	release := f.HoldLock("SELECT pg_advisory_xact_lock(1)")
+	socket := f.server.Dial(oapi.LiveHello{Token: resident.Token})
+	f.WaitUntilBlocked(1)
+
+	require.NoError(t, f.Account.Delete(t.Context(), resident.Profile))
+	f.requireNothingPending(bystander)
+	release()
+
+	assert.Equal(t, oapi.LiveMessageTypeSessionRevoked, socket.Receive().Type)
+}
+
+func TestIdleSocketGetsHeartbeat(t *testing.T) {
+	f := setUp(t)
+	socket := f.server.Connect(f.RegisterResident("A").Token)
+	assert.Equal(t, oapi.LiveMessageTypeHeartbeat, socket.ReceiveAny().Type)
+}
+
 func TestBadFirstMessageClosesSocket(t *testing.T) {
 	f := setUp(t)
 	for _, hello := range []any{oapi.LiveHello{Token: "wrong"}, oapi.LiveHello{Token: strings.Repeat("x", 3000)}, "text", struct{}{}} {

@@ -35,6 +35,8 @@ type socket struct {
 	connection *websocket.Conn
 	profileID  uuid.UUID
 	sessionID  uuid.UUID
+	// heartbeatSlot is the part of each heartbeatInterval in which the socket gets its heartbeat.
+	heartbeatSlot int
 	// Once the socket is in the hub, only the listening goroutine uses municipality.
 	municipality string
 
@@ -74,9 +76,9 @@ func (s *socket) advanceQueue() *frame {
 }
 
 func (s *socket) write(f *frame) {
-	ctx, cancel := context.WithTimeout(context.Background(), writeTimeout)
-	defer cancel()
-	if err := s.connection.Write(ctx, websocket.MessageText, f.payload); err != nil {
+	// A timer instead of a context, which the connection would keep in memory after the write.
+	defer time.AfterFunc(writeTimeout, s.abort).Stop()
+	if err := s.connection.Write(context.Background(), websocket.MessageText, f.payload); err != nil {
 		s.abort()
 	} else if f.isFinal {
 		s.connection.Close(websocket.StatusPolicyViolation, "session was revoked")
