@@ -74,6 +74,24 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Profile' }
         default: { $ref: '#/components/responses/Problem' }
+  /home:
+    get:
+      operationId: getHome
+      tags: [account]
+      summary: Get everything that the Home screen shows
+      description:
+        The responses of `GET /profile`, `GET /points`, the first page of `GET /notices` and `GET
+        /activity`, for the cost of one request.
+      parameters:
+        - { $ref: '#/components/parameters/From' }
+        - { $ref: '#/components/parameters/To' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Home' }
+        default: { $ref: '#/components/responses/Problem' }
   /activity:
     get:
       operationId: listActivity
@@ -736,6 +754,14 @@ components:
       properties:
         token: { type: string }
         profile: { $ref: '#/components/schemas/Profile' }
+    Home:
+      type: object
+      required: [profile, points, notices, activity]
+      properties:
+        profile: { $ref: '#/components/schemas/Profile' }
+        points: { $ref: '#/components/schemas/PointsSummary' }
+        notices: { $ref: '#/components/schemas/NoticePage' }
+        activity: { $ref: '#/components/schemas/ActivityList' }
     ActivitySource:
       type: string
       enum: [health, pedometer]

@@ -1,7 +1,7 @@
 import { mergeActivity } from '../../../src/models/activity';
 import type { FakeRoutes } from '../routeTypes';
 
-export const activityRoutes: FakeRoutes = {
+export const activityRoutes = {
   listActivity: ({ resident, query: { from = '', to = '' } }) => ({
     days: resident.days.filter(({ date }) => date >= from && date <= to),
   }),
@@ -22,4 +22,4 @@ export const activityRoutes: FakeRoutes = {
       rejected: body.days.filter(({ date }) => date > today).map(({ date }) => ({ date, error })),
     };
   },
-};
+} satisfies FakeRoutes;

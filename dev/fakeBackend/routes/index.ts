@@ -4,6 +4,7 @@ import { activityRoutes } from './activity';
 import { eventRoutes } from './events';
 import { exchangeRoutes } from './exchanges';
 import { healthRecordRoutes } from './healthRecords';
+import { homeRoutes } from './home';
 import { noticeRoutes } from './notices';
 import { pointRoutes } from './points';
 import { profileRoutes } from './profile';
@@ -16,6 +17,7 @@ export const routes: FakeRoutes = {
   ...exchangeRoutes,
   ...eventRoutes,
   ...healthRecordRoutes,
+  ...homeRoutes,
   ...noticeRoutes,
   ...pointRoutes,
   ...profileRoutes,

@@ -35,7 +35,7 @@ function listForResident(state: FakeState, resident: FakeResident): Notice[] {
   }));
 }
 
-export const noticeRoutes: FakeRoutes = {
+export const noticeRoutes = {
   listNotices({ state, resident, query }) {
     const notices = listForResident(state, resident);
     const start = Number(query.cursor ?? 0);
@@ -62,4 +62,4 @@ export const noticeRoutes: FakeRoutes = {
   updatePushToken({ resident, body }) {
     getPushTokens(resident).push(body);
   },
-};
+} satisfies FakeRoutes;

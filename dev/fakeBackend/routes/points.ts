@@ -40,7 +40,7 @@ export function getBalance(
   );
 }
 
-export const pointRoutes: FakeRoutes = {
+export const pointRoutes = {
   getPoints({ state, resident }) {
     const date = state.getToday();
     const fiscalYear = getFiscalYear(date);
@@ -76,4 +76,4 @@ export const pointRoutes: FakeRoutes = {
       nextBefore,
     };
   },
-};
+} satisfies FakeRoutes;

@@ -13,7 +13,7 @@ func (h *handlers) ListActivity(ctx context.Context, request oapi.ListActivityRe
 	if err != nil {
 		return nil, err
 	}
-	return oapi.ListActivity200JSONResponse{Days: mapSlice(days, toDailyActivity)}, nil
+	return oapi.ListActivity200JSONResponse(toActivityList(days)), nil
 }
 
 func (h *handlers) UploadActivity(ctx context.Context, request oapi.UploadActivityRequestObject) (oapi.UploadActivityResponseObject, error) {
@@ -30,6 +30,10 @@ func fromStepCount(day oapi.StepCount) activity.StepCount {
 
 func toRejectedDay(day activity.RejectedDay) oapi.RejectedDay {
 	return oapi.RejectedDay{Date: toDate(day.Date), Error: toFieldError(day.Error)}
+}
+
+func toActivityList(days []db.DailyActivity) oapi.ActivityList {
+	return oapi.ActivityList{Days: mapSlice(days, toDailyActivity)}
 }
 
 func toDailyActivity(day db.DailyActivity) oapi.DailyActivity {

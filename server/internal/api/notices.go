@@ -16,9 +16,7 @@ func (h *handlers) ListNotices(ctx context.Context, request oapi.ListNoticesRequ
 	if err != nil {
 		return nil, err
 	}
-	return oapi.ListNotices200JSONResponse{
-		Notices: mapSlice(page.Notices, toNoticeSummary), UnreadCount: page.UnreadCount, NextCursor: formatIDCursor(page.NextAfterID),
-	}, nil
+	return oapi.ListNotices200JSONResponse(toNoticePage(page)), nil
 }
 
 func (h *handlers) GetNotice(ctx context.Context, request oapi.GetNoticeRequestObject) (oapi.GetNoticeResponseObject, error) {
@@ -41,6 +39,12 @@ func (h *handlers) MarkNoticeRead(ctx context.Context, request oapi.MarkNoticeRe
 func (h *handlers) UpdatePushToken(ctx context.Context, request oapi.UpdatePushTokenRequestObject) (oapi.UpdatePushTokenResponseObject, error) {
 	err := h.services.Notice.UpdatePushToken(ctx, getResident(ctx).ID, request.Body.Token, string(request.Body.Platform))
 	return oapi.UpdatePushToken204Response{}, err
+}
+
+func toNoticePage(page notice.Page) oapi.NoticePage {
+	return oapi.NoticePage{
+		Notices: mapSlice(page.Notices, toNoticeSummary), UnreadCount: page.UnreadCount, NextCursor: formatIDCursor(page.NextAfterID),
+	}
 }
 
 func toNoticeSummary(summary notice.Summary) oapi.NoticeSummary {

@@ -43,6 +43,7 @@ func (f *populatedFixture) newRequest(operationID string) testkit.Request {
 		"images": f.imageID, "malls": f.mallID, "notices": f.noticeID, "walks": f.walkID,
 	}[collection]
 	query := map[string]string{
+		"getHome":           "?from=2027-01-11&to=2027-01-17",
 		"listActivity":      "?from=2027-01-01&to=2027-01-31",
 		"listHealthRecords": "?from=2027-01-01&to=2027-01-31",
 		"listPointHistory":  "?fiscalYear=2026",

@@ -15,16 +15,7 @@ func (h *handlers) GetPoints(ctx context.Context, _ oapi.GetPointsRequestObject)
 	if err != nil {
 		return nil, err
 	}
-	return oapi.GetPoints200JSONResponse{
-		FiscalYear:  summary.FiscalYear,
-		Balance:     summary.Balance,
-		ExpiresOn:   toDate(calendar.FiscalYearEnd(summary.FiscalYear)),
-		Date:        toDate(summary.Date),
-		EarnedToday: summary.EarnedToday,
-		EarlierYears: mapSlice(summary.EarlierYears, func(year db.ListFiscalYearBalancesRow) oapi.ExpiredBalance {
-			return oapi.ExpiredBalance{FiscalYear: year.FiscalYear, ExpiredPoints: year.Balance}
-		}),
-	}, nil
+	return oapi.GetPoints200JSONResponse(toPointsSummary(summary)), nil
 }
 
 func (h *handlers) ListPointHistory(ctx context.Context, request oapi.ListPointHistoryRequestObject) (oapi.ListPointHistoryResponseObject, error) {
@@ -39,6 +30,19 @@ func (h *handlers) ListPointHistory(ctx context.Context, request oapi.ListPointH
 	return oapi.ListPointHistory200JSONResponse{
 		Lines: mapSlice(page.Lines, toPointHistoryLine), NextBefore: toOptionalDate(page.NextBefore),
 	}, nil
+}
+
+func toPointsSummary(summary ledger.Summary) oapi.PointsSummary {
+	return oapi.PointsSummary{
+		FiscalYear:  summary.FiscalYear,
+		Balance:     summary.Balance,
+		ExpiresOn:   toDate(calendar.FiscalYearEnd(summary.FiscalYear)),
+		Date:        toDate(summary.Date),
+		EarnedToday: summary.EarnedToday,
+		EarlierYears: mapSlice(summary.EarlierYears, func(year db.ListFiscalYearBalancesRow) oapi.ExpiredBalance {
+			return oapi.ExpiredBalance{FiscalYear: year.FiscalYear, ExpiredPoints: year.Balance}
+		}),
+	}
 }
 
 func toPointHistoryLine(line ledger.HistoryLine) oapi.PointHistoryLine {
