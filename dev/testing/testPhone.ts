@@ -42,7 +42,10 @@ export async function createTestPhone(overrides: Partial<PhoneState> = {}) {
       registerAccount(testPhone.services, createRegistration(municipality)),
     /** Simulates process death: new services on the same disk. */
     async restart() {
+      // stop also erases what a sign-out would, which process death does not.
+      const contentsAtDeath = { ...diskContents };
       testPhone.services.session.stop();
+      Object.assign(diskContents, contentsAtDeath);
       testPhone.services = launch();
       await testPhone.services.start();
     },

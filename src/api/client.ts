@@ -17,7 +17,7 @@ export interface ApiClientOptions {
   };
 }
 
-interface ApiRequest extends Pick<AxiosRequestConfig, 'params' | 'data'> {
+export interface ApiRequest extends Pick<AxiosRequestConfig, 'params' | 'data'> {
   idempotencyKey?: string;
 }
 

@@ -1,7 +1,8 @@
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { getAccountSummary, issueRecoveryCode, issueTransferCode } from '../api/account';
+import type { ApiClient } from '../api/client';
 import { updateProfile } from '../api/profile';
 import type { Schemas } from '../api/types';
 import { queryRoots } from '../lib/query/roots';
@@ -16,14 +17,12 @@ const accountKeys = {
 
 const suggestionStorageKey = 'recovery-suggestion-closed';
 
-export function useAccountSummaryQuery({ enabled = true, staleTime = 0 } = {}) {
-  const { api } = useAccount();
-  return useQuery({
-    queryKey: accountKeys.summary,
-    queryFn: () => getAccountSummary(api),
-    enabled,
-    staleTime,
-  });
+function createSummaryQuery(api: ApiClient) {
+  return queryOptions({ queryKey: accountKeys.summary, queryFn: () => getAccountSummary(api) });
+}
+
+export function useAccountSummaryQuery() {
+  return useQuery({ ...createSummaryQuery(useAccount().api), staleTime: 0 });
 }
 
 /** The resident's municipality with its districts, terms and contact details. */
@@ -68,21 +67,28 @@ export function useIssueRecoveryCodeMutation() {
   return useMutation({
     mutationFn: () => issueRecoveryCode(api),
     onSuccess() {
-      void queryClient.invalidateQueries({ queryKey: accountKeys.summary });
+      queryClient.setQueryData(
+        createSummaryQuery(api).queryKey,
+        summary => summary && { ...summary, hasRecoveryCode: true },
+      );
     },
   });
 }
 
-/** Due until the resident answers it or has a recovery code. After that it costs no request. */
+/** Due until the resident answers it or has a recovery code. */
 export function useRecoverySuggestion() {
-  const { storage, queryClient } = useAccount();
+  const { api, storage, queryClient } = useAccount();
   const { data: isClosed = true } = useQuery({
     queryKey: accountKeys.isSuggestionClosed,
     queryFn: async () => (await storage.getItem(suggestionStorageKey)) !== null,
     meta: { persist: false },
   });
-  const hasRecoveryCode = useAccountSummaryQuery({ enabled: !isClosed, staleTime: Infinity }).data
-    ?.hasRecoveryCode;
+  // Only this phone can create a code, and that updates the cache, so the server is asked once.
+  const { data: summary } = useQuery({
+    ...createSummaryQuery(api),
+    enabled: query => !isClosed && query.state.data === undefined,
+  });
+  const hasRecoveryCode = summary?.hasRecoveryCode;
   const { mutate: close } = useMutation({
     mutationFn() {
       queryClient.setQueryData(accountKeys.isSuggestionClosed, true);

@@ -8,12 +8,20 @@ import { useToday } from './clock';
 import { useProfile } from './profileQueries';
 import { useAccount } from './services';
 
-/** The days of an inclusive range: the larger of the server's and this phone's count for each. */
-export function useDailyActivity(from: string, to: string) {
+/**
+ * The days of an inclusive range: the larger of the server's and this phone's count for each.
+ * With startsEmpty, an uncached range is empty and stale instead of loading, so it is fetched
+ * together with the cached queries.
+ */
+export function useDailyActivity(from: string, to: string, { startsEmpty = false } = {}) {
   const { api, stepSync, pedometerCounter } = useAccount();
   const profile = useProfile();
   const today = useToday();
-  const query = useQuery(createActivityQuery(api, from, to));
+  const query = useQuery({
+    ...createActivityQuery(api, from, to),
+    initialData: startsEmpty ? { days: [] } : undefined,
+    initialDataUpdatedAt: 0,
+  });
   const queuedCounts = useStore(stepSync.log, log => log.queuedCounts);
   const liveSteps = useStore(pedometerCounter.tally, tally => tally.stepsByDate[today] ?? 0);
 

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { getHealthRecords } from '../../dev/fakeBackend/routes/healthRecords';
+import { emitPush } from '../../dev/standIns/pushGateway';
 import { press, renderApp } from '../../dev/testing/renderApp';
 import { createRegisteredPhone, type TestPhone } from '../../dev/testing/testPhone';
 import { createActivityQuery } from '../lib/query/activityQuery';
@@ -29,6 +30,8 @@ function waitForFetches({ getAccount }: TestPhone) {
 
 async function openTabs(testPhone: TestPhone) {
   renderApp(testPhone);
+  await screen.findByRole('tab', { name: 'Home' });
+  emitPush(testPhone.phone, { type: 'ready' });
   await press('Records', 'tab');
   await press('Points', 'tab');
   await screen.findByRole('button', { name: 'Show more' });

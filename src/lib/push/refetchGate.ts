@@ -6,7 +6,7 @@ import { staleQueriesByMessage } from './staleQueries';
 const readyTimeoutMs = 2000;
 
 /**
- * The socket's ready message refetches everything that staff can change. While it is expected,
+ * The socket's ready message refetches Home and whatever staff can change. While it is expected,
  * screens do not refetch those queries themselves, so opening the app fetches each one once.
  */
 export function createRefetchGate(queryClient: QueryClient, isForeground: DeviceFlag) {

@@ -5,6 +5,7 @@ import { queryRoots } from '../query/roots';
 
 const {
   account,
+  activity,
   events,
   exchanges,
   malls,
@@ -31,7 +32,8 @@ const staffEditedQueries = [
 
 /** The queries that each message makes out of date. */
 export const staleQueriesByMessage: Record<Schemas['LiveMessage']['type'], QueryKey[]> = {
-  ready: staffEditedQueries,
+  // With the activity, Home's reads start together and become one request.
+  ready: [...staffEditedQueries, activity],
   heartbeat: [],
   notice_published: [notices],
   notices_changed: [notices],

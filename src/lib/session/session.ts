@@ -1,5 +1,6 @@
 import { createApiClient, type ApiClientOptions } from '../../api/client';
 import { ApiError, getErrorCode } from '../../api/errors';
+import { withHomeBatching } from '../../api/homeBatching';
 import type { Schemas } from '../../api/types';
 import { createSessionStore, type SessionState, type SignOutReason } from '../../stores/session';
 import { createAccount, type Account, type AccountOptions } from '../account';
@@ -65,7 +66,7 @@ export function createSession({ apiOptions, ...accountOptions }: SessionOptions)
     const account: Account = createAccount({
       ...accountOptions,
       profileId,
-      api,
+      api: withHomeBatching(api),
       sessionToken: token,
       resolvePendingDeletion: () =>
         runIfActive(account, () => resolvePendingDeletion(api, account.storage)),

@@ -32,7 +32,7 @@ export function HomeScreen() {
   const { synchronize, queryClient } = useAccount();
   const today = useToday();
   const weekStart = getWeekStart(today);
-  const { days } = useDailyActivity(weekStart, addDays(weekStart, 6));
+  const { days } = useDailyActivity(weekStart, addDays(weekStart, 6), { startsEmpty: true });
   const partOfDay = useClockValue(() =>
     getPartOfDay(toWallClock(clock.now(), clock.getUtcOffsetMinutes()).hour()),
   );
