@@ -49,6 +49,11 @@ test('unsaved and refused input', async ({ app, page, server }) => {
   await app.press(/could not be sent/);
   await app.getText('Record saved').waitFor({ state: 'hidden' });
   await captureScreen(page, 'unsent-changes');
+
+  await app.setPhone({ isOnline: false });
+  await app.press('Try again');
+  await app.getText(/^It is waiting to be sent/).waitFor();
+  await captureScreen(page, 'unsent-changes-waiting');
 });
 
 test('color themes', async ({ app, page }) => {

@@ -50,6 +50,17 @@ describe('transfer code', () => {
     expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
 
+  test('leads to the steps that are still waiting to be sent', async () => {
+    const testPhone = await createRegisteredPhone();
+    testPhone.backend.intercept((request, response, respond) =>
+      request.method === 'PUT' ? response.destroy() : respond(),
+    );
+    testPhone.phone.setState({ healthSamples: [{ time: startTime, steps: 4200 }] });
+    await issueCode(testPhone);
+    await press(/not been sent/);
+    expect(await screen.findByText(/^It is waiting to be sent/)).toBeOnTheScreen();
+  });
+
   test('needs a connection', async () => {
     const testPhone = await createRegisteredPhone();
     testPhone.phone.setState({ isOnline: false });
