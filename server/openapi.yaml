@@ -748,6 +748,12 @@ components:
             registeredOn: { type: string, format: date }
             suspended: { type: boolean }
             latestWeightKg: { type: number, format: double }
+            stepResendRequestedAt:
+              type: string
+              format: date-time
+              description:
+                When this changes, the server may have lost steps, and the phone uploads its recent
+                counts again.
     Session:
       type: object
       required: [token, profile]

@@ -55,7 +55,7 @@ export function createAccount(options: AccountOptions) {
     clock,
     storage,
     outbox,
-    getRegistrationDate: async () => (await getProfile()).registeredOn,
+    getProfile,
   });
   const push = createPush({ ...options, storage, queryClient });
   const walkRecorder = createWalkRecorder({

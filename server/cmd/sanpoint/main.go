@@ -19,7 +19,8 @@ Commands:
   serve         serve the API and the console, and run the jobs
   migrate       bring the database schema up to date
   create-admin  create an administrator, or restore one's access: -email ADDRESS -name NAME
-  reencrypt     move every gift code to the first key of ENCRYPTION_KEYS`
+  reencrypt     move every gift code to the first key of ENCRYPTION_KEYS
+  resend-steps  after a restore, ask phones to send their recent steps again`
 
 func main() {
 	if err := run(os.Args[1:]); err != nil {
@@ -43,6 +44,8 @@ func run(arguments []string) error {
 		return createAdmin(ctx, arguments[1:])
 	case "reencrypt":
 		return reencrypt(ctx)
+	case "resend-steps":
+		return resendSteps(ctx)
 	default:
 		return errors.New(usage)
 	}

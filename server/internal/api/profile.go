@@ -49,7 +49,7 @@ func (h *handlers) UpdateProfile(ctx context.Context, request oapi.UpdateProfile
 }
 
 func (h *handlers) describeProfile(ctx context.Context, resident db.Profile) (oapi.Profile, error) {
-	names, err := h.services.Profile.GetResidenceNames(ctx, resident)
+	residence, err := h.services.Profile.GetResidence(ctx, resident)
 	if err != nil {
 		return oapi.Profile{}, err
 	}
@@ -62,10 +62,12 @@ func (h *handlers) describeProfile(ctx context.Context, resident db.Profile) (oa
 		HeightCm:          resident.HeightCm,
 		LatestWeightKg:    resident.LatestWeightKg,
 		Municipality:      oapi.MunicipalityCode(resident.Municipality),
-		MunicipalityName:  names.MunicipalityName,
+		MunicipalityName:  residence.MunicipalityName,
 		DistrictID:        resident.DistrictID,
-		DistrictName:      names.DistrictName,
+		DistrictName:      residence.DistrictName,
 		RegisteredOn:      toDate(calendar.Date(resident.CreatedAt.In(h.services.Clock.Location()))),
 		Suspended:         resident.SuspendedAt != nil,
+
+		StepResendRequestedAt: residence.StepResendRequestedAt,
 	}, nil
 }

@@ -86,3 +86,15 @@ func TestAccountNewerThanBackupIsNotReportedAsRevoked(t *testing.T) {
 	request := testkit.Request{Method: "GET", Path: "/points", Token: original.RegisterResident("A").Token}
 	assert.Equal(t, oapi.ProblemCodeSessionInvalid, restored.Send(request).RequireProblem(401).Code)
 }
+
+func TestStepResendRequestReachesEveryResident(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.New(t)
+
+	require.NoError(t, fixture.Activity.RequestResend(t.Context()))
+
+	for _, municipality := range []string{"A", "B"} {
+		request := testkit.Request{Method: "GET", Path: "/profile", Token: fixture.RegisterResident(municipality).Token}
+		assert.NotNil(t, testkit.Decode[oapi.Profile](fixture.Send(request), 200).StepResendRequestedAt, municipality)
+	}
+}

@@ -22,13 +22,13 @@ func NewService(database *postgres.Database, clock calendar.Clock) *Service {
 	return &Service{database: database, clock: clock}
 }
 
-// GetResidenceNames returns the names of the resident's municipality and district.
-func (s *Service) GetResidenceNames(ctx context.Context, resident db.Profile) (db.GetResidenceNamesRow, error) {
-	names, err := s.database.GetResidenceNames(ctx, resident.DistrictID)
+// GetResidence returns what a profile shows of the resident's municipality and district.
+func (s *Service) GetResidence(ctx context.Context, resident db.Profile) (db.GetResidenceRow, error) {
+	residence, err := s.database.GetResidence(ctx, resident.DistrictID)
 	if err != nil {
-		return names, fmt.Errorf("get names of district %s: %w", resident.DistrictID, err)
+		return residence, fmt.Errorf("get residence of district %s: %w", resident.DistrictID, err)
 	}
-	return names, nil
+	return residence, nil
 }
 
 // Update replaces the resident's editable fields.

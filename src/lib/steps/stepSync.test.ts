@@ -3,6 +3,7 @@ import { startTime } from '../../../dev/testing/sampleData';
 import { createRegisteredPhone, type TestPhone } from '../../../dev/testing/testPhone';
 import { getProfile } from '../../api/profile';
 import { addDays, listDates, msPerDay } from '../../models/dates';
+import { queryRoots } from '../query/roots';
 
 const withoutHealthConsent = {
   permissions: { ...allPermissionsGranted, health: 'denied' as const },
@@ -163,4 +164,35 @@ describe('pedometer', () => {
       expect(await syncAndGetServerSteps(testPhone)).toEqual({ '2027-01-15': 700 });
     },
   );
+});
+
+describe('after a database restore', () => {
+  /** The server loses two uploaded days and asks for them, and the app loads its profile. */
+  async function createPhoneAfterRestore() {
+    const testPhone = await createRegisteredPhone({
+      healthSamples: createNoonSamples('2027-01-13', '2027-01-14'),
+    });
+    const resident = testPhone.getResident();
+    resident.days = [];
+    resident.profile.stepResendRequestedAt = startTime;
+    const { api, queryClient } = testPhone.getAccount();
+    queryClient.setQueryData(queryRoots.profile, await getProfile(api));
+    return testPhone;
+  }
+
+  test('the days that were already sent are sent again', async () => {
+    expect(await syncAndGetServerSteps(await createPhoneAfterRestore())).toEqual({
+      '2027-01-13': 1000,
+      '2027-01-14': 1000,
+    });
+  });
+
+  test('they are sent again only once', async () => {
+    const testPhone = await createPhoneAfterRestore();
+    await testPhone.getAccount().synchronize();
+    await testPhone.restart();
+    testPhone.backend.requestLog.length = 0;
+    await testPhone.getAccount().synchronize();
+    expect(testPhone.backend.requestLog).not.toContain('PUT /activity');
+  });
 });

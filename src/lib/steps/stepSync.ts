@@ -33,6 +33,8 @@ interface StepLog {
   lastHealthDate?: string;
   /** True when the last complete read found no steps in the usual window. */
   isHealthStoreEmpty: boolean;
+  /** The profile's stepResendRequestedAt when queuedCounts were last sent again. */
+  handledResendRequest?: string;
 }
 
 interface StepSyncOptions {
@@ -42,7 +44,7 @@ interface StepSyncOptions {
   clock: ProgramClock;
   storage: KeyValueStorage;
   outbox: Outbox;
-  getRegistrationDate(): Promise<string>;
+  getProfile(): Promise<Schemas['Profile']>;
 }
 
 export function createStepSync(options: StepSyncOptions) {
@@ -91,6 +93,15 @@ export function createStepSync(options: StepSyncOptions) {
     }
   }
 
+  /** A server that was restored from a backup lacks counts that it once acknowledged. */
+  async function resendIfRequested(requestedAt: string | undefined) {
+    const { queuedCounts, handledResendRequest } = log.getState();
+    if (requestedAt && requestedAt !== handledResendRequest) {
+      await enqueueActivity(outbox, queuedCounts);
+      await log.update({ handledResendRequest: requestedAt });
+    }
+  }
+
   /** Returns undefined unless every date was read. */
   function summarizeHealthCounts(counts: (StepCount | undefined)[], usualFirstDate: string) {
     if (counts.length === 0 || !counts.every(Boolean)) {
@@ -107,7 +118,9 @@ export function createStepSync(options: StepSyncOptions) {
     if (isAllowed(motion)) {
       await pedometerCounter.sample();
     }
-    const firstAcceptedDate = addDays(await options.getRegistrationDate(), 1 - usualDayCount);
+    const { registeredOn, stepResendRequestedAt } = await options.getProfile();
+    await resendIfRequested(stepResendRequestedAt);
+    const firstAcceptedDate = addDays(registeredOn, 1 - usualDayCount);
     const today = clock.getToday();
     const usualFirstDate = addDays(today, 1 - usualDayCount);
     const firstDate = getLaterDate(addDays(today, 1 - maxDayCount), firstAcceptedDate);

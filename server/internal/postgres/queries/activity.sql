@@ -36,3 +36,6 @@ UPDATE daily_activity SET awarded_points = earned_points
 FROM unawarded
 WHERE daily_activity.profile_id = unawarded.profile_id AND daily_activity.date = unawarded.date
 RETURNING unawarded.profile_id, unawarded.amount::integer AS amount;
+
+-- name: RequestStepResend :exec
+UPDATE municipalities SET step_resend_requested_at = @now::timestamptz;

@@ -4,8 +4,8 @@ SELECT * FROM profiles WHERE id = $1;
 -- name: GetProfileByParticipantNumber :one
 SELECT * FROM profiles WHERE participant_number = $1;
 
--- name: GetResidenceNames :one
-SELECT municipalities.name AS municipality_name, districts.name AS district_name
+-- name: GetResidence :one
+SELECT municipalities.name AS municipality_name, districts.name AS district_name, step_resend_requested_at
 FROM districts
 JOIN municipalities ON municipalities.code = districts.municipality
 WHERE districts.id = $1;

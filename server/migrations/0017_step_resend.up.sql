@@ -1,0 +1,2 @@
+-- When this changes, each phone uploads again the step counts that it has already sent.
+ALTER TABLE municipalities ADD COLUMN step_resend_requested_at timestamptz;
