@@ -13,12 +13,17 @@ import (
 	"sanpoint.app/server/internal/postgres/db"
 )
 
-// awardBatchSize bounds how long a resident's upload or exchange can wait for the award's row locks.
-const awardBatchSize = 500
+const (
+	// awardBatchSize bounds how long a resident's upload or exchange can wait for the award's row locks.
+	awardBatchSize = 500
+	// maxAwardRunTime ends a run before the scheduler starts another beside it. Overlapping
+	// runs would work through each other's pauses and occupy every job worker.
+	maxAwardRunTime = 100 * time.Second
+)
 
-// AwardStepPoints moves every unawarded point of a date before today into the
-// ledger. It derives its work from the stored days, so it catches up after
-// downtime and is safe to run concurrently.
+// AwardStepPoints moves the unawarded points of dates before today into the ledger,
+// for at most maxAwardRunTime. It derives its work from the stored days, so the next
+// run continues, it catches up after downtime, and it is safe to run concurrently.
 func (s *Service) AwardStepPoints(ctx context.Context) error {
 	now := s.clock.Now()
 	dates, err := s.database.ListUnawardedDates(ctx, calendar.Date(now))
@@ -36,9 +41,9 @@ func (s *Service) AwardStepPoints(ctx context.Context) error {
 }
 
 func (s *Service) awardDate(ctx context.Context, date, now time.Time) error {
-	pacer := s.database.NewPacer(0)
+	pacer := s.database.NewPacer()
 	afterProfileID := uuid.Nil
-	for {
+	for s.clock.Now().Sub(now) < maxAwardRunTime {
 		profileIDs, err := s.database.ListUnawardedProfiles(ctx, db.ListUnawardedProfilesParams{
 			Date: date, AfterProfileID: afterProfileID, BatchSize: awardBatchSize,
 		})
@@ -53,6 +58,7 @@ func (s *Service) awardDate(ctx context.Context, date, now time.Time) error {
 		}
 		afterProfileID = profileIDs[len(profileIDs)-1]
 	}
+	return nil
 }
 
 func (s *Service) awardBatch(ctx context.Context, date time.Time, profileIDs []uuid.UUID, now time.Time) error {

@@ -92,6 +92,23 @@ func TestAwardCoversMoreResidentsThanOneBatch(t *testing.T) {
 	assert.Equal(t, 1201, w.QueryInt("SELECT sum(amount) FROM point_entries"))
 }
 
+func TestLongAwardRunLeavesTheRestToTheNextRun(t *testing.T) {
+	w := newWalker(t)
+	w.SetTime("2027-01-15T00:00:00+09:00")
+	w.upload(newStepCount("2027-01-13", 2000), newStepCount("2027-01-14", 4000))
+	release := w.HoldLock("SELECT FROM profiles FOR UPDATE")
+	var run errgroup.Group
+	run.Go(func() error { return w.Activity.AwardStepPoints(t.Context()) })
+	w.WaitUntilBlocked(1)
+
+	w.SetTime("2027-01-15T00:02:00+09:00")
+	release()
+
+	require.NoError(t, run.Wait())
+	assert.Equal(t, 1, w.GetBalance(w.profile.ID))
+	assert.Equal(t, 3, w.awardAndGetBalance())
+}
+
 func TestConcurrentAwardsDuringUploadsGiveEachPointOnce(t *testing.T) {
 	w := newWalker(t)
 	residents := make([]db.Profile, 12)

@@ -38,7 +38,7 @@ func (r Runner) Run(ctx context.Context) error {
 			r.execute(ctx, job)
 			return nil
 		})
-		// Unique drops a run while the previous one is queued or active.
+		// Unique drops a run while the previous one is queued or active, for up to 2 minutes.
 		_, err := scheduler.Register(job.Schedule, asynq.NewTask(job.Name, nil),
 			asynq.Queue(r.Queue), asynq.MaxRetry(0), asynq.Timeout(jobTimeout), asynq.Unique(2*time.Minute))
 		if err != nil {

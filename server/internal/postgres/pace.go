@@ -10,7 +10,7 @@ import (
 // maxPauseRatio lets a job finish on a server that stays overloaded.
 const maxPauseRatio = 10
 
-// Pacer makes a long job give way to requests. The job runs at full speed on an
+// Pacer throttles a long job in favor of requests. The job runs at full speed on an
 // idle server, and the more connections are in use, the longer it pauses.
 type Pacer struct {
 	pool               *pgxpool.Pool
@@ -18,9 +18,14 @@ type Pacer struct {
 	resumedAt          time.Time
 }
 
-// NewPacer returns a Pacer for a job that holds ownConnectionCount connections while it pauses.
-func (d *Database) NewPacer(ownConnectionCount int32) *Pacer {
-	return &Pacer{pool: d.Pool, ownConnectionCount: ownConnectionCount, resumedAt: time.Now()}
+// NewPacer returns a Pacer for a job that pauses between its transactions.
+func (d *Database) NewPacer() *Pacer {
+	return &Pacer{pool: d.Pool, resumedAt: time.Now()}
+}
+
+// NewTxPacer returns a Pacer for a job that pauses inside a transaction, and so holds a connection itself.
+func (d *Database) NewTxPacer() *Pacer {
+	return &Pacer{pool: d.Pool, ownConnectionCount: 1, resumedAt: time.Now()}
 }
 
 // Pause waits for the time that ComputePause gives the work since the last pause.

@@ -25,13 +25,13 @@ func openWithConnectionsInUse(t *testing.T, connectionCount int32) *postgres.Dat
 }
 
 func TestJobDoesNotPauseForItsOwnConnection(t *testing.T) {
-	assert.Zero(t, openWithConnectionsInUse(t, 1).NewPacer(1).ComputePause(time.Second))
+	assert.Zero(t, openWithConnectionsInUse(t, 1).NewTxPacer().ComputePause(time.Second))
 }
 
 func TestJobPausesForEachOtherConnection(t *testing.T) {
-	assert.Equal(t, 3*time.Second, openWithConnectionsInUse(t, 4).NewPacer(1).ComputePause(time.Second))
+	assert.Equal(t, 3*time.Second, openWithConnectionsInUse(t, 4).NewTxPacer().ComputePause(time.Second))
 }
 
 func TestPauseIsAtMostTenTimesTheWork(t *testing.T) {
-	assert.Equal(t, 10*time.Second, openWithConnectionsInUse(t, 11).NewPacer(0).ComputePause(time.Second))
+	assert.Equal(t, 10*time.Second, openWithConnectionsInUse(t, 11).NewPacer().ComputePause(time.Second))
 }

@@ -84,6 +84,23 @@ func TestDeletedResidentLeavesAtOnce(t *testing.T) {
 	assert.Equal(t, 2, result.ParticipantCount)
 }
 
+func TestResidentDeletedWhileARebuildWritesLeavesAtOnce(t *testing.T) {
+	f := newFixture(t)
+	walkers := f.addWalkers(9000, 8000)
+	f.rebuild()
+	// The rebuild stops at its last statement, with every row of the snapshot locked.
+	release := f.HoldLock("SELECT FROM ranking_snapshot FOR UPDATE")
+	rebuilt := make(chan error, 1)
+	go func() { rebuilt <- f.Ranking.Rebuild(t.Context()) }()
+	f.WaitUntilBlocked(1)
+
+	require.NoError(t, f.Account.Delete(t.Context(), walkers[0]))
+	release()
+
+	require.NoError(t, <-rebuilt)
+	assert.Equal(t, []int{1}, listRanks(f.getToday(walkers[1])))
+}
+
 func TestSuspendedLeaderIsReplacedAndEveryoneBelowMovesUp(t *testing.T) {
 	f := newFixture(t)
 	f.insertResidents(150)

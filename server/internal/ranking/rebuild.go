@@ -15,7 +15,7 @@ const bucketsPerWrite = 1024
 func (s *Service) Rebuild(ctx context.Context) error {
 	return s.database.InBulkTx(ctx, "ranking", func(tx postgres.Tx) error {
 		now := s.clock.Now()
-		pacer := s.database.NewPacer(1)
+		pacer := s.database.NewTxPacer()
 		cohorts, err := tx.ListRankingCohorts(ctx)
 		if err != nil {
 			return fmt.Errorf("list ranking cohorts: %w", err)
@@ -23,6 +23,9 @@ func (s *Service) Rebuild(ctx context.Context) error {
 		residents := newPopulation(cohorts, now)
 		if err := residents.sumSteps(ctx, tx, pacer, now); err != nil {
 			return err
+		}
+		if err := tx.LockRankingSnapshot(ctx); err != nil {
+			return fmt.Errorf("lock ranking snapshot: %w", err)
 		}
 		if err := replaceTotals(ctx, tx, pacer, residents); err != nil {
 			return err

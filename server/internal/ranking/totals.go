@@ -48,9 +48,16 @@ func buildTotals(buckets [][]walker) []db.CreateRankingTotalsParams {
 }
 
 // RemoveResident erases the ID of an account that tx deletes from the snapshot.
-// It locks the totals before the groups, as a rebuild does. A rebuild that is
+// It does not wait for a rebuild that is replacing the snapshot. A rebuild that is
 // already running can store the ID once more, but no read finds its profile.
 func RemoveResident(ctx context.Context, tx postgres.Tx, profileID uuid.UUID) error {
+	isLocked, err := tx.TryShareRankingSnapshot(ctx)
+	if err != nil {
+		return fmt.Errorf("lock ranking snapshot: %w", err)
+	}
+	if !isLocked {
+		return nil
+	}
 	if err := tx.ClearRankingTotal(ctx, db.ClearRankingTotalParams{Bucket: computeBucket(profileID), ProfileID: profileID}); err != nil {
 		return fmt.Errorf("clear ranking total: %w", err)
 	}

@@ -4,6 +4,12 @@ FROM profiles
 WHERE suspended_at IS NULL
 GROUP BY birth_year, gender, municipality, district_id;
 
+-- name: LockRankingSnapshot :exec
+SELECT pg_advisory_xact_lock(hashtext('ranking snapshot'));
+
+-- name: TryShareRankingSnapshot :one
+SELECT pg_try_advisory_xact_lock_shared(hashtext('ranking snapshot'));
+
 -- name: DeleteRankingTotals :exec
 DELETE FROM ranking_totals;
 
