@@ -52,11 +52,16 @@ func (h *Hub) listen(ctx context.Context) error {
 	h.open()
 	defer h.closeAll()
 
-	for slot := 0; ; slot = (slot + 1) % heartbeatSlotCount {
-		if err := h.relayUntilHeartbeat(ctx, connection); err != nil {
-			return err
+	for {
+		for slot := range heartbeatSlotCount {
+			if err := h.relayUntilHeartbeat(ctx, connection); err != nil {
+				return err
+			}
+			for _, s := range h.findMatching(func(s *socket) bool { return s.heartbeatSlot == slot }) {
+				s.send(heartbeatFrame)
+			}
 		}
-		if err := h.sendHeartbeat(ctx, connection, slot); err != nil {
+		if err := ping(ctx, connection); err != nil {
 			return err
 		}
 	}
@@ -83,15 +88,12 @@ func (h *Hub) relayUntilHeartbeat(ctx context.Context, connection *pgx.Conn) err
 	}
 }
 
-// sendHeartbeat tells the phones of slot that the whole path from PostgreSQL to them works.
-func (h *Hub) sendHeartbeat(ctx context.Context, connection *pgx.Conn, slot int) error {
+// ping detects a connection that has died silently, and would relay nothing.
+func ping(ctx context.Context, connection *pgx.Conn) error {
 	ctx, cancel := context.WithTimeout(ctx, queryTimeout)
 	defer cancel()
 	if err := connection.Ping(ctx); err != nil {
 		return fmt.Errorf("ping: %w", err)
-	}
-	for _, s := range h.findMatching(func(s *socket) bool { return s.heartbeatSlot == slot }) {
-		s.send(heartbeatFrame)
 	}
 	return nil
 }

@@ -128,7 +128,7 @@ func TestSessionRevokedWhileDisconnectedIsToldOnConnecting(t *testing.T) {
 
 func TestRevocationRelayedDuringAuthenticationReachesSocket(t *testing.T) {
 	f := setUp(t)
-	bystander, resident := f.server.Connect(f.RegisterResident("A").Token), f.RegisterResident("A")
+	otherSocket, resident := f.server.Connect(f.RegisterResident("A").Token), f.RegisterResident("A")
 	// The first authentication of a session stops here, after it has read the profile.
 	f.Exec(`CREATE FUNCTION wait_for_test() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN PERFORM pg_advisory_xact_lock(1); RETURN NULL; END';
 		CREATE TRIGGER wait_for_test BEFORE UPDATE OF session_used ON profiles EXECUTE FUNCTION wait_for_test()`)
@@ -137,7 +137,7 @@ func TestRevocationRelayedDuringAuthenticationReachesSocket(t *testing.T) {
 	f.WaitUntilBlocked(1)
 
 	require.NoError(t, f.Account.Delete(t.Context(), resident.Profile))
-	f.requireNothingPending(bystander)
+	f.requireNothingPending(otherSocket)
 	release()
 
 	assert.Equal(t, oapi.LiveMessageTypeSessionRevoked, socket.Receive().Type)
