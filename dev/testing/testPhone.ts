@@ -43,9 +43,9 @@ export async function createTestPhone(overrides: Partial<PhoneState> = {}) {
     /** Simulates process death: new services on the same disk. */
     async restart() {
       // stop also erases what a sign-out would, which process death does not.
-      const contentsAtDeath = { ...diskContents };
+      const contentsBeforeStop = { ...diskContents };
       testPhone.services.session.stop();
-      Object.assign(diskContents, contentsAtDeath);
+      Object.assign(diskContents, contentsBeforeStop);
       testPhone.services = launch();
       await testPhone.services.start();
     },

@@ -12,6 +12,7 @@ import { exchangesSettledKey } from '../exchangeRequest';
 import type { PermissionService } from '../permissions';
 import type { ProgramClock } from '../programClock';
 import { createNoticeListQuery, updateOfflineNotices } from '../query/noticeQueries';
+import { createProfileQuery } from '../query/profileQuery';
 import { createAnnouncer } from './announcer';
 import { createExpiryReminders } from './expiryReminders';
 import { createRefetchGate } from './refetchGate';
@@ -74,6 +75,8 @@ export function createPush({ sessionToken, device, ...options }: PushOptions) {
       catchUpNotices(),
       catchUpExchanges(),
       expiryReminders.refresh(),
+      // The profile can ask for steps to be sent again, also on a phone whose app is never opened.
+      queryClient.fetchQuery(createProfileQuery(api)),
       sendPushToken(),
     ]);
   }

@@ -34,7 +34,7 @@ interface StepLog {
   /** True when the last complete read found no steps in the usual window. */
   isHealthStoreEmpty: boolean;
   /** The profile's stepResendRequestedAt when queuedCounts were last sent again. */
-  handledResendRequest?: string;
+  handledResendRequestedAt?: string;
 }
 
 interface StepSyncOptions {
@@ -95,10 +95,10 @@ export function createStepSync(options: StepSyncOptions) {
 
   /** A server that was restored from a backup lacks counts that it once acknowledged. */
   async function resendIfRequested(requestedAt: string | undefined) {
-    const { queuedCounts, handledResendRequest } = log.getState();
-    if (requestedAt && requestedAt !== handledResendRequest) {
+    const { queuedCounts, handledResendRequestedAt } = log.getState();
+    if (requestedAt && requestedAt !== handledResendRequestedAt) {
       await enqueueActivity(outbox, queuedCounts);
-      await log.update({ handledResendRequest: requestedAt });
+      await log.update({ handledResendRequestedAt: requestedAt });
     }
   }
 
