@@ -15,6 +15,10 @@ test('loading and server error', async ({ app, page, server }) => {
   await app.press('Mall walking');
   await app.getText('Sanpoint is not responding').waitFor({ timeout: 60_000 });
   await captureScreen(page, 'server-error');
+
+  await app.restart();
+  await app.getText(/^Sanpoint cannot be reached/).waitFor({ timeout: 60_000 });
+  await captureScreen(page, 'home-server-error');
 });
 
 test('account on hold at the end of the fiscal year', async ({ app, page, server }) => {
