@@ -61,7 +61,7 @@ func (h *Hub) listen(ctx context.Context) error {
 				s.send(heartbeatFrame)
 			}
 		}
-		if err := ping(ctx, connection); err != nil {
+		if err := pingConnection(ctx, connection); err != nil {
 			return err
 		}
 	}
@@ -88,8 +88,8 @@ func (h *Hub) relayUntilHeartbeat(ctx context.Context, connection *pgx.Conn) err
 	}
 }
 
-// ping detects a connection that has died silently, and would relay nothing.
-func ping(ctx context.Context, connection *pgx.Conn) error {
+// pingConnection detects a connection that has died silently, and would relay nothing.
+func pingConnection(ctx context.Context, connection *pgx.Conn) error {
 	ctx, cancel := context.WithTimeout(ctx, queryTimeout)
 	defer cancel()
 	if err := connection.Ping(ctx); err != nil {
