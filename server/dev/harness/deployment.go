@@ -33,8 +33,7 @@ type Deployment struct {
 // Replica is one process of the production binary.
 type Replica struct {
 	Process
-	URL        string
-	MetricsURL string
+	URL string
 }
 
 // NewDeployment builds the production binary into directory and prepares the empty database at databaseURL.
@@ -79,12 +78,12 @@ func NewDeployment(ctx context.Context, directory, databaseURL string) (*Deploym
 
 // StartReplica starts the production binary with default settings and waits until it is ready.
 func (d *Deployment) StartReplica(ctx context.Context) (*Replica, error) {
-	address, metricsAddress := ReserveAddress(), ReserveAddress()
-	replica := &Replica{URL: "http://" + address, MetricsURL: "http://" + metricsAddress}
+	address := ReserveAddress()
+	replica := &Replica{URL: "http://" + address}
 	replica.LogPath = filepath.Join(d.directory, fmt.Sprintf("replica-%d.log", len(d.replicas)))
 	replica.NewCommand = func() *exec.Cmd {
 		command := exec.Command(filepath.Join(d.directory, "sanpoint"), "serve")
-		command.Env = append(d.listEnvironment(), "LISTEN_ADDRESS="+address, "METRICS_ADDRESS="+metricsAddress, "PUBLIC_URL="+replica.URL)
+		command.Env = append(d.listEnvironment(), "LISTEN_ADDRESS="+address, "PUBLIC_URL="+replica.URL)
 		return command
 	}
 	d.replicas = append(d.replicas, replica)
